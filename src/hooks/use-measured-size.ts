@@ -1,0 +1,16 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import type { Size } from '@/utils/geometry';
+
+/** Returns a view's size, null before its first layout, and the `onLayout` handler that measures it. */
+export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab reports an empty layout; keeping the last size avoids remounting its content.
+    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  return [size, handleLayout];
+}

@@ -1,0 +1,79 @@
+import { createRequiredContext } from '@/utils/create-required-context';
+
+/** Key-value storage. Values are JSON text, so that a value that does not parse can be left untouched. */
+export interface Storage {
+  get(key: string): Promise<string | null>;
+  set(key: string, json: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface DirectoryEntry {
+  name: string;
+  isDirectory: boolean;
+}
+
+/** Files under the document directory. Every path is relative to it and separated by `/`. */
+export interface Files {
+  /** Creates missing parent directories and replaces an existing file. Not atomic. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects if the file is missing. */
+  readBytes(path: string): Promise<Uint8Array>;
+  /** Resolves to the byte length, or null if the file is missing. */
+  getSize(path: string): Promise<number | null>;
+  /** Resolves to milliseconds since the epoch, or null if the file is missing. */
+  getModificationTime(path: string): Promise<number | null>;
+  /** Moves one file and creates missing parent directories. Rejects if `destinationPath` exists. */
+  move(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Deletes a file, or a directory with its content. A missing path is not an error. */
+  delete(path: string): Promise<void>;
+  /** Resolves to the direct children; a missing directory has none. */
+  list(directoryPath: string): Promise<DirectoryEntry[]>;
+  /** Returns a URI for an image view or another adapter. It can change between launches: never store it. */
+  getUri(path: string): string;
+}
+
+export interface Hasher {
+  /** Resolves to the lowercase hexadecimal digest. */
+  computeSha256(bytes: Uint8Array): Promise<string>;
+}
+
+export type SharedFileType = 'png' | 'zip';
+
+export interface Sharing {
+  isAvailable(): Promise<boolean>;
+  /** Opens the share sheet for a `Files` path. The receiver may read the file after the promise resolves. */
+  shareFile(path: string, type: SharedFileType): Promise<void>;
+}
+
+export interface Permission {
+  granted: boolean;
+  canAskAgain: boolean;
+}
+
+export interface PhotoLibrary {
+  requestAddPermission(): Promise<Permission>;
+  /** Copies the image at a `Files` path into the user's photos. */
+  addImage(path: string): Promise<void>;
+}
+
+export interface Haptics {
+  playLightImpact(): void;
+}
+
+export interface KeepAwake {
+  activate(): Promise<void>;
+  deactivate(): Promise<void>;
+}
+
+/** Everything that touches the device. The entry point passes the implementations to `<App>`. */
+export interface Adapters {
+  storage: Storage;
+  files: Files;
+  hasher: Hasher;
+  sharing: Sharing;
+  photoLibrary: PhotoLibrary;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+}
+
+export const [AdaptersProvider, useAdapters] = createRequiredContext<Adapters>('Adapters');

@@ -1,0 +1,18 @@
+import type { Adapters } from '../adapters';
+import { deviceFiles } from './files';
+import { deviceHaptics } from './haptics';
+import { deviceHasher } from './hasher';
+import { deviceKeepAwake } from './keep-awake';
+import { devicePhotoLibrary } from './photo-library';
+import { deviceSharing } from './sharing';
+import { deviceStorage } from './storage';
+
+export const deviceAdapters: Adapters = {
+  storage: deviceStorage,
+  files: deviceFiles,
+  hasher: deviceHasher,
+  sharing: deviceSharing,
+  photoLibrary: devicePhotoLibrary,
+  haptics: deviceHaptics,
+  keepAwake: deviceKeepAwake,
+};
