@@ -56,7 +56,11 @@ function parseStoredValue<Item>(json: string, recordSchema: z.ZodType<Item>): Pa
  * unparsable, holds an invalid record or has a newer version is never written again: its valid records continue
  * under the next key.
  */
-export function createCollection<Item>(storage: Storage, name: string, recordSchema: z.ZodType<Item>): Collection<Item> {
+export function createCollection<Item>(
+  storage: Storage,
+  name: string,
+  recordSchema: z.ZodType<Item>,
+): Collection<Item> {
   const state = createStore<CollectionState<Item>>(() => ({ status: 'loading', records: [], hasPreservedData: false }));
   const enqueueTask = createTaskQueue();
   const getKey = (keyIndex: number): string => `polarglow.${name}.${keyIndex}`;

@@ -12,12 +12,12 @@ function PageTint(): ReactElement {
   const color = useContext(PageTintContext);
   const gradientId = useId();
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
+    <View aria-hidden className="pointer-events-none absolute inset-x-0 top-0 h-[55%]">
       <Svg width="100%" height="100%">
         <Defs>
-          <RadialGradient id={gradientId} cx="85%" cy="0%" fx="85%" fy="0%" r="75%">
-            <Stop offset={0} stopColor={color} stopOpacity={0.17} />
-            <Stop offset={0.45} stopColor={color} stopOpacity={0.05} />
+          <RadialGradient id={gradientId} cx="80%" cy="0%" fx="80%" fy="0%" r="100%">
+            <Stop offset={0} stopColor={color} stopOpacity={0.2} />
+            <Stop offset={0.45} stopColor={color} stopOpacity={0.07} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </RadialGradient>
         </Defs>

@@ -7,7 +7,8 @@ import { createRequiredContext } from '@/utils/create-required-context';
 import { STANDARD_TIMING } from './motion';
 
 const VisibilityContext = createContext(true);
-const [SetterProvider, useSetControlsVisible] = createRequiredContext<(isVisible: boolean) => void>('ControlsVisibility');
+const [SetterProvider, useSetControlsVisible] =
+  createRequiredContext<(isVisible: boolean) => void>('ControlsVisibility');
 
 export { useSetControlsVisible };
 

@@ -26,7 +26,12 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
         {children}
       </View>
       {overlays.map(([id, content], index) => (
-        <Animated.View key={id} aria-hidden={index < overlays.length - 1} exiting={FadeOut.duration(durations.fast)} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          key={id}
+          aria-hidden={index < overlays.length - 1}
+          exiting={FadeOut.duration(durations.fast)}
+          style={StyleSheet.absoluteFill}
+        >
           {content}
         </Animated.View>
       ))}

@@ -73,7 +73,10 @@ export function Sheet({
           handleComponent={SheetHandle}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <View className={`gap-3 ${isNarrow ? 'px-3' : 'px-5'}`} style={{ paddingBottom: padding.bottom + sizes.narrowPhoneMargin }}>
+            <View
+              className={`gap-3 ${isNarrow ? 'px-3' : 'px-5'}`}
+              style={{ paddingBottom: padding.bottom + sizes.narrowPhoneMargin }}
+            >
               <View className="flex-row items-center gap-3">
                 <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
                   {title}

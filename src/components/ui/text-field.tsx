@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, sizes, typography } from '@/constants/design-tokens';
@@ -22,12 +22,30 @@ const INPUT_STYLE = {
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
   value: string;
+  onChangeText: (text: string) => void;
   errorMessage?: string | null;
   /** Monospaced text after the input, such as a unit or a counter. */
   suffix?: string;
 }
 
-export function TextField({ label, errorMessage, suffix, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  value,
+  onChangeText,
+  errorMessage,
+  suffix,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  // Inside an overlay `value` arrives one commit after the keystroke. A native input would revert to the old value
+  // in between and lose its cursor, so the field echoes typed text itself until `value` changes.
+  const [echo, setEcho] = useState({ value, text: value });
+  if (echo.value !== value) setEcho({ value, text: value });
+
+  function handleChangeText(text: string): void {
+    setEcho({ value, text });
+    onChangeText(text);
+  }
+
   // The sheet only rises above the keyboard for its own input component.
   const Input = useIsInsideSheet() ? BottomSheetTextInput : TextInput;
   return (
@@ -40,6 +58,8 @@ export function TextField({ label, errorMessage, suffix, ...inputProps }: TextFi
         </Text>
         <Input
           aria-label={label}
+          value={echo.text}
+          onChangeText={handleChangeText}
           keyboardAppearance="dark"
           returnKeyType="done"
           disableFullscreenUI

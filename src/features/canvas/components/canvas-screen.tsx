@@ -1,0 +1,107 @@
+import { StatusBar } from 'expo-status-bar';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { FadingControl } from '@/components/ui/controls-visibility';
+import { IconButton } from '@/components/ui/icon-button';
+import { useHasOverlay } from '@/components/ui/overlay';
+import { AmbientButton } from '@/features/ambient/components/ambient-button';
+import { AuroraView } from '@/features/aurora/components/aurora-view';
+import { useAuroraGesture } from '@/features/aurora/hooks/use-aurora-gesture';
+import { CaptureButton } from '@/features/captures/components/capture-button';
+import { FrameKitsButton } from '@/features/kits/components/frame-kits-button';
+import { SaveMomentButton } from '@/features/moments/components/save-moment-button';
+import { PaletteButton } from '@/features/palettes/components/palette-button';
+import { SoundToggle } from '@/features/sound/components/sound-toggle';
+import { useSoundLevel } from '@/features/sound/hooks/use-sound-level';
+import { useAccessibilitySettings } from '@/hooks/use-accessibility-settings';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useAdapters } from '@/services/adapters';
+
+import { FirstLaunchHint } from './first-launch-hint';
+import { PausedBadge } from './paused-badge';
+import { ShuffleButton } from './shuffle-button';
+import { useCompositionAnimation } from '../hooks/use-composition-animation';
+import { useIdleControls } from '../hooks/use-idle-controls';
+import { usePhasePersistence } from '../hooks/use-phase-persistence';
+import { useCanvasSettings, useCanvasStore } from '../stores/canvas-store';
+import { applyPalette } from '../utils/composition';
+
+export function CanvasScreen(): ReactElement {
+  const { haptics } = useAdapters();
+  const canvasStore = useCanvasStore();
+  const { composition, isHintDismissed } = useCanvasSettings();
+  const { width, height, padding, tabBarInset } = useWindowLayout();
+  const { isMotionReduced, isScreenReaderEnabled } = useAccessibilitySettings();
+  const isVisible = useIsScreenVisible();
+  const hasOverlay = useHasOverlay();
+  const [previewColors, setPreviewColors] = useState<string[] | null>(null);
+  // Null until the user pauses or plays; until then Reduce Motion decides.
+  const [isPausedByUser, setIsPausedByUser] = useState<boolean | null>(null);
+  const isPaused = isPausedByUser ?? isMotionReduced;
+  const isRunning = isVisible && !isPaused;
+
+  const soundLevel = useSoundLevel(isVisible);
+  const colors = previewColors ?? composition.colors;
+  const animation = useCompositionAnimation({ ...composition, colors }, { isRunning, soundLevel });
+  usePhasePersistence(animation, isRunning);
+
+  const showControls = useIdleControls(isRunning && isHintDismissed && !hasOverlay && !isScreenReaderEnabled);
+  const gesture = useAuroraGesture(animation, {
+    size: { width, height },
+    isEnabled: !isPaused,
+    onTouch: showControls,
+    onPulse: haptics.playLightImpact,
+  });
+
+  return (
+    <View onTouchStart={showControls} onPointerMove={showControls} className="flex-1 bg-background">
+      {isVisible && <StatusBar hidden />}
+      <GestureDetector gesture={gesture}>
+        <View accessible role="img" aria-label="Live aurora" collapsable={false} className="absolute inset-0">
+          <AuroraView frame={animation.frame} size={{ width, height }} />
+        </View>
+      </GestureDetector>
+      <View
+        className="pointer-events-box-none absolute flex-row gap-2"
+        style={{ top: padding.top, left: padding.left, right: padding.right }}
+      >
+        <View className="pointer-events-box-none flex-1 flex-row">
+          <PaletteButton
+            composition={composition}
+            onSelect={(palette) => canvasStore.updateComposition((current) => applyPalette(current, palette))}
+            onPreview={setPreviewColors}
+          />
+        </View>
+        <IconButton
+          label={isPaused ? 'Play' : 'Pause'}
+          icon={isPaused ? Play : Pause}
+          onPress={() => setIsPausedByUser(!isPaused)}
+        />
+        <SoundToggle />
+        <AmbientButton />
+      </View>
+      <View
+        className="pointer-events-box-none absolute items-center"
+        style={{ bottom: tabBarInset, left: padding.left, right: padding.right }}
+      >
+        <View className="pointer-events-box-none w-full max-w-floating-bar gap-3">
+          {isPaused && <PausedBadge isDueToReducedMotion={isPausedByUser === null} />}
+          {!isHintDismissed && <FirstLaunchHint />}
+          <View className="pointer-events-box-none flex-row gap-2">
+            <ShuffleButton />
+            <SaveMomentButton getComposition={() => ({ ...composition, phase: animation.frame.get().phase })} />
+            <CaptureButton getFrame={() => animation.frame.get()} />
+            <FadingControl style={{ flex: 1 }}>
+              <FrameKitsButton getFrame={() => animation.frame.get()} />
+            </FadingControl>
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}

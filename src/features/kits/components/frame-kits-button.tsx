@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import type { FrameState } from '@/features/aurora/utils/frame-state';
+
+export function FrameKitsButton(_props: { getFrame: () => FrameState }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { TabHeader } from '@/components/layout/header';
+import { Screen } from '@/components/layout/screen';
+
+export function FrameKitsScreen(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="Frame Kits" />
+    </Screen>
+  );
+}

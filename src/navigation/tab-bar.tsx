@@ -1,0 +1,69 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Film from 'lucide-react-native/icons/film';
+import Images from 'lucide-react-native/icons/images';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { FloatingSurface } from '@/components/ui/floating-surface';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { RouteParams } from '@/constants/routes';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+const TABS: { routeName: keyof RouteParams; icon: LucideIcon }[] = [
+  { routeName: 'Canvas', icon: Sparkles },
+  { routeName: 'Lab', icon: SlidersHorizontal },
+  { routeName: 'Moments', icon: Bookmark },
+  { routeName: 'Sequencer', icon: Film },
+  { routeName: 'Library', icon: Images },
+];
+
+/** A capsule that floats over the screen. Routes without a tab button hide it. */
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+  const { padding, isShort } = useWindowLayout();
+  const currentRouteName = state.routes[state.index]?.name;
+  if (!TABS.some((tab) => tab.routeName === currentRouteName)) return null;
+
+  return (
+    <View
+      className="pointer-events-box-none absolute items-center"
+      style={{ bottom: padding.bottom, left: padding.left, right: padding.right }}
+    >
+      <FloatingSurface className="w-full max-w-floating-bar">
+        <View role="tablist" className={`flex-row px-1 ${isShort ? 'h-touch-target' : 'h-tab-bar'}`}>
+          {TABS.map(({ routeName, icon }) => {
+            const isSelected = routeName === currentRouteName;
+            const color = isSelected ? 'textPrimary' : 'textFloating';
+            return (
+              <Pressable
+                key={routeName}
+                role="tab"
+                aria-label={routeName}
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(routeName)}
+                className="min-w-14 shrink grow py-1 active:opacity-pressed"
+              >
+                <View
+                  className={[
+                    'flex-1 items-center justify-center rounded-full px-1',
+                    isShort ? 'flex-row gap-1.5' : 'gap-0.5',
+                    isSelected ? 'bg-highlight' : 'bg-transparent',
+                  ].join(' ')}
+                >
+                  <Icon icon={icon} color={color} />
+                  <Text variant="tab" color={color} numberOfLines={1}>
+                    {routeName}
+                  </Text>
+                </View>
+              </Pressable>
+            );
+          })}
+        </View>
+      </FloatingSurface>
+    </View>
+  );
+}
