@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const SHARED_LAYERS = ['components', 'constants', 'hooks', 'services', 'utils'].map((layer) => `./src/${layer}`);

@@ -1,0 +1,13 @@
+import type { Tour } from '../tour';
+
+export const TOURS: Tour[] = [
+  {
+    name: 'canvas',
+    async visitStates({ captureState, pressControl }) {
+      await captureState('first-launch');
+      await pressControl('Got it');
+      await pressControl('Shuffle');
+      await captureState('shuffled');
+    },
+  },
+];
