@@ -24,7 +24,7 @@ const TABS: { routeName: keyof RouteParams; icon: LucideIcon }[] = [
 
 /** A capsule that floats over the screen. Routes without a tab button hide it. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
-  const { padding, isShort } = useWindowLayout();
+  const { padding, isNarrow, isShort } = useWindowLayout();
   const currentRouteName = state.routes[state.index]?.name;
   if (!TABS.some((tab) => tab.routeName === currentRouteName)) return null;
 
@@ -45,17 +45,17 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
                 aria-label={routeName}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(routeName)}
-                className="min-w-14 shrink grow py-1 active:opacity-pressed"
+                className={`shrink grow py-1 active:opacity-pressed ${isNarrow ? 'min-w-touch-target' : 'min-w-14'}`}
               >
                 <View
                   className={[
-                    'flex-1 items-center justify-center rounded-full px-1',
+                    'flex-1 items-center justify-center rounded-full px-0.5',
                     isShort ? 'flex-row gap-1.5' : 'gap-0.5',
                     isSelected ? 'bg-highlight' : 'bg-transparent',
                   ].join(' ')}
                 >
                   <Icon icon={icon} color={color} />
-                  <Text variant="tab" color={color} numberOfLines={1}>
+                  <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
                     {routeName}
                   </Text>
                 </View>
