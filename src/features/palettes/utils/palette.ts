@@ -20,3 +20,7 @@ export const paletteSchema = z.object({
 });
 
 export type Palette = z.infer<typeof paletteSchema>;
+
+export function areColorsEqual(left: readonly string[], right: readonly string[]): boolean {
+  return left.join() === right.join();
+}
