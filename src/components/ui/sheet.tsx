@@ -1,6 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -11,18 +15,14 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { IconButton } from './icon-button';
 import { STANDARD_TIMING } from './motion';
 import { Overlay } from './overlay';
-import { Text } from './text';
-
-const InsideSheetContext = createContext(false);
-
-export function useIsInsideSheet(): boolean {
-  return useContext(InsideSheetContext);
-}
+import { COMPACT_FONT_SCALE, Text } from './text';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
   /** Must unmount the sheet, or ask the user first. */
   onClose: () => void;
+  /** Actions that stay in view below content that is long enough to scroll. */
+  footer?: ReactNode;
   /** False while the sheet holds unsaved input: a swipe or a tap outside then leaves it open. */
   isDismissible?: boolean;
   /** False for content with sliders or other drags, which the sheet's own pan would intercept. */
@@ -33,17 +33,73 @@ interface SheetProps extends PropsWithChildren {
   maxHeightFraction?: number;
 }
 
+/** The library takes the header and footer as component types, so their props travel through this context. */
+const SheetContext = createContext<Pick<SheetProps, 'title' | 'onClose' | 'footer'> | null>(null);
+
+export function useIsInsideSheet(): boolean {
+  return useContext(SheetContext) !== null;
+}
+
+function SheetSection({ isLast = false, children }: PropsWithChildren<{ isLast?: boolean }>): ReactElement {
+  const { padding, isNarrow } = useWindowLayout();
+  return (
+    <View className={isNarrow ? 'px-3' : 'px-5'} style={{ paddingBottom: isLast ? padding.bottom : 0 }}>
+      <View className="gap-3 pb-2 pt-1">{children}</View>
+    </View>
+  );
+}
+
+function SheetBackground(): ReactElement {
+  return <View className="pointer-events-none absolute inset-0 rounded-t-sheet bg-sheet-background" />;
+}
+
+function SheetHeader(): ReactElement | null {
+  const sheet = useContext(SheetContext);
+  return (
+    sheet && (
+      <SheetSection>
+        <View className="-mb-2 mt-1 h-1 w-9 self-center rounded-full bg-progress" />
+        <View className="flex-row items-center gap-3">
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="flex-1"
+          >
+            {sheet.title}
+          </Text>
+          <IconButton label="Close" icon={X} variant="filled" onPress={sheet.onClose} />
+        </View>
+      </SheetSection>
+    )
+  );
+}
+
+function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
+  const footer = useContext(SheetContext)?.footer;
+  return (
+    <BottomSheetFooter {...footerProps}>
+      <View className="bg-sheet-background pt-2">
+        <SheetSection isLast>{footer}</SheetSection>
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
 /** A bottom sheet that is open while it is mounted and as tall as its content. */
 export function Sheet({
   title,
   onClose,
+  footer,
   isDismissible = true,
   isContentDraggable = true,
   hasScrim = true,
   maxHeightFraction = 1,
   children,
 }: SheetProps): ReactElement {
-  const { width, height, padding, isNarrow } = useWindowLayout();
+  const { width, height, padding } = useWindowLayout();
+  const hasFooter = footer !== undefined;
   useBackButton(onClose);
 
   return (
@@ -57,49 +113,33 @@ export function Sheet({
             className={`flex-1 ${hasScrim ? 'bg-scrim' : 'bg-transparent'}`}
           />
         </Animated.View>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          onClose={onClose}
-          enablePanDownToClose={isDismissible}
-          enableContentPanningGesture={isContentDraggable}
-          keyboardBlurBehavior="restore"
-          topInset={padding.top}
-          maxDynamicContentSize={Math.min(height * maxHeightFraction, height - padding.top)}
-          animationConfigs={STANDARD_TIMING}
-          style={{ marginHorizontal: Math.max((width - sizes.sheet) / 2, 0) }}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <View
-              className={`gap-3 ${isNarrow ? 'px-3' : 'px-5'}`}
-              style={{ paddingBottom: padding.bottom + sizes.narrowPhoneMargin }}
+        <SheetContext value={{ title, onClose, footer }}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            onClose={onClose}
+            enablePanDownToClose={isDismissible}
+            enableContentPanningGesture={isContentDraggable}
+            keyboardBlurBehavior="restore"
+            topInset={padding.top}
+            maxDynamicContentSize={Math.min(height * maxHeightFraction, height - padding.top)}
+            animationConfigs={STANDARD_TIMING}
+            style={{ marginHorizontal: Math.max((width - sizes.sheet) / 2, 0) }}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHeader}
+            footerComponent={hasFooter ? SheetFooter : undefined}
+          >
+            <BottomSheetScrollView
+              enableFooterMarginAdjustment={hasFooter}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
             >
-              <View className="flex-row items-center gap-3">
-                <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
-                  {title}
-                </Text>
-                <IconButton label="Close" icon={X} variant="filled" onPress={onClose} />
-              </View>
-              <InsideSheetContext value>{children}</InsideSheetContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+              <SheetSection isLast={!hasFooter}>{children}</SheetSection>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetContext>
       </View>
     </Overlay>
-  );
-}
-
-function SheetBackground(): ReactElement {
-  return <View className="pointer-events-none absolute inset-0 rounded-t-sheet bg-sheet-background" />;
-}
-
-function SheetHandle(): ReactElement {
-  return (
-    <View aria-hidden className="items-center py-2">
-      <View className="h-1 w-9 rounded-full bg-progress" />
-    </View>
   );
 }
