@@ -4,6 +4,8 @@ import type { Adapters, Files, KeepAwake, Storage } from '@/services/adapters';
 import { formatHex } from '@/utils/format-hex';
 
 import { createBrowserFiles } from './browser-files';
+import { createBrowserMicrophone } from './browser-microphone';
+import { browserPhotoPicker } from './browser-photo-picker';
 
 function createBrowserStorage(databaseName: string): Storage {
   const database = createStore(`${databaseName}:storage`, 'storage');
@@ -44,6 +46,8 @@ export async function createBrowserAdapters(databaseName: string): Promise<Adapt
       requestAddPermission: async () => ({ granted: true, canAskAgain: true }),
       addImage: (path) => downloadFile(files, path),
     },
+    photoPicker: browserPhotoPicker,
+    microphone: createBrowserMicrophone(),
     haptics: { playLightImpact: () => void navigator.vibrate?.(10) },
     keepAwake: createBrowserKeepAwake(),
   };

@@ -56,6 +56,30 @@ export interface PhotoLibrary {
   addImage(path: string): Promise<void>;
 }
 
+export interface PhotoPicker {
+  /**
+   * Opens the system picker. Resolves to the chosen photo as a base64 PNG, upright and at most `maxDimension` pixels
+   * wide and high, or to null if the user cancels. Rejects with `ImageDecodeError` if the photo does not decode.
+   * Leaves no copy of the photo on disk.
+   */
+  pickPhoto(maxDimension: number): Promise<string | null>;
+  /** Deletes the copies that a process killed during `pickPhoto` left behind. */
+  deleteCopies(): Promise<void>;
+}
+
+/** Calls of `start` and `stop` must not overlap. */
+export interface Microphone {
+  requestPermission(): Promise<Permission>;
+  /** Starts metering, which may record to a file. A repeated call discards that file and continues in a new one. */
+  start(): Promise<void>;
+  /** Stops metering and deletes the recording. Also cleans up after a rejected `start`. */
+  stop(): Promise<void>;
+  /** Returns the input level in dBFS, from −160 to 0, or undefined if there is no reading. */
+  readDecibels(): number | undefined;
+  /** Deletes the recordings that a process killed while metering left behind. */
+  deleteRecordings(): Promise<void>;
+}
+
 export interface Haptics {
   playLightImpact(): void;
 }
@@ -72,6 +96,8 @@ export interface Adapters {
   hasher: Hasher;
   sharing: Sharing;
   photoLibrary: PhotoLibrary;
+  photoPicker: PhotoPicker;
+  microphone: Microphone;
   haptics: Haptics;
   keepAwake: KeepAwake;
 }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { createFakeFiles } from './fake-files';
+import { createFakeMicrophone } from './fake-microphone';
 import { createFakeStorage } from './fake-storage';
 import { createFaultInjector } from './fault-injector';
 
@@ -16,6 +17,12 @@ export function createFakeAdapters() {
       requestAddPermission: jest.fn(async () => ({ granted: true, canAskAgain: true })),
       addImage: jest.fn(async (_path: string) => undefined),
     },
+    photoPicker: {
+      /** The user cancels, unless a test provides a photo. */
+      pickPhoto: jest.fn(async (_maxDimension: number): Promise<string | null> => null),
+      deleteCopies: jest.fn(async () => undefined),
+    },
+    microphone: createFakeMicrophone(),
     haptics: { playLightImpact: jest.fn() },
     keepAwake: { activate: jest.fn(async () => undefined), deactivate: jest.fn(async () => undefined) },
   };

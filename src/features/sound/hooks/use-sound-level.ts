@@ -1,5 +1,14 @@
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useEffect } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 
-export function useSoundLevel(_isAuroraVisible: boolean): SharedValue<number> {
-  return useSharedValue(0);
+import { useSound } from '../components/sound-provider';
+
+/**
+ * Returns the sound level from 0 to 1. The microphone runs only while sound is on and at least one caller passes true,
+ * so `isAuroraVisible` must be false in the background.
+ */
+export function useSoundLevel(isAuroraVisible: boolean): SharedValue<number> {
+  const { level, registerVisibleAurora } = useSound();
+  useEffect(() => (isAuroraVisible ? registerVisibleAurora() : undefined), [isAuroraVisible, registerVisibleAurora]);
+  return level;
 }
