@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
-import { cpSync, mkdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { before, describe, test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
 import { runExpo } from './run-expo';
 
 /** Prebuild rewrites package.json and the native directories, so it runs on a copy of its inputs. */
-const PROJECT_DIRECTORY = path.resolve('output/prebuild');
+const PROJECT_DIRECTORY = mkdtempSync(path.join(tmpdir(), 'polarglow-prebuild-'));
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins'];
 
 function readManifest(buildType: 'main' | 'release'): Promise<AndroidConfig.Manifest.AndroidManifest> {
@@ -31,12 +32,12 @@ function readInfoPlist(): string {
 
 describe('prebuild output', () => {
   before(() => {
-    rmSync(PROJECT_DIRECTORY, { recursive: true, force: true });
-    mkdirSync(PROJECT_DIRECTORY, { recursive: true });
     for (const input of PREBUILD_INPUTS) cpSync(input, path.join(PROJECT_DIRECTORY, input), { recursive: true });
     symlinkSync(path.resolve('node_modules'), path.join(PROJECT_DIRECTORY, 'node_modules'), 'junction');
     runExpo(['prebuild', PROJECT_DIRECTORY, '--no-install']);
   });
+
+  after(() => rmSync(PROJECT_DIRECTORY, { recursive: true }));
 
   test('the Android release declares only the microphone, haptics and saving to photos', async () => {
     const { declared } = await readReleasePermissions();
