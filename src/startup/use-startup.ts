@@ -20,10 +20,12 @@ const FONT_SOURCES = {
 };
 
 /** Resolves once the canvas can be shown. The other collections keep loading behind it. */
-async function prepareLaunch({ files }: Adapters, stores: Stores): Promise<void> {
+async function prepareLaunch({ files, microphone, photoPicker }: Adapters, stores: Stores): Promise<void> {
   await Promise.all([
     loadFonts(FONT_SOURCES).catch(logHandledError),
     files.delete(TEMP_DIRECTORY).catch(logHandledError),
+    microphone.deleteRecordings().catch(logHandledError),
+    photoPicker.deleteCopies().catch(logHandledError),
     stores.canvas.load(),
     stores.palettes.load(),
   ]);
