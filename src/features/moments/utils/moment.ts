@@ -11,3 +11,7 @@ export const momentSchema = compositionSchema.extend({
 });
 
 export type Moment = z.infer<typeof momentSchema>;
+
+export function getThumbnailPath(momentId: string): string {
+  return `moments/${momentId}.jpg`;
+}
