@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { colors, type ColorToken } from '@/constants/design-tokens';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { Icon } from './icon';
 import { COMPACT_FONT_SCALE, Text } from './text';
@@ -38,6 +39,7 @@ export function Button({
   background,
   className = '',
 }: ButtonProps): ReactElement {
+  const { isNarrow } = useWindowLayout();
   const { backgroundClass, contentColor } = VARIANTS[isDisabled ? 'disabled' : variant];
   return (
     <Pressable
@@ -46,7 +48,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-primary-button flex-row items-center justify-center gap-2 overflow-hidden rounded-full px-4 py-1 active:opacity-pressed ${backgroundClass} ${className}`}
+      className={`min-h-primary-button flex-row items-center justify-center gap-2 overflow-hidden rounded-full py-1 active:opacity-pressed ${isNarrow ? 'px-2' : 'px-4'} ${backgroundClass} ${className}`}
     >
       {background}
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}

@@ -7,10 +7,14 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { TextButton, type LabeledAction } from './text-button';
 
-const BACKGROUND_CLASSES = { warning: 'bg-warning-surface', danger: 'bg-danger-surface' };
+const TONES = {
+  neutral: { backgroundClass: 'bg-surface', accentColor: 'success', role: 'status' },
+  warning: { backgroundClass: 'bg-warning-surface', accentColor: 'warning', role: 'alert' },
+  danger: { backgroundClass: 'bg-danger-surface', accentColor: 'danger', role: 'alert' },
+} as const;
 
 interface NoticeProps {
-  tone: keyof typeof BACKGROUND_CLASSES;
+  tone: keyof typeof TONES;
   message: string;
   icon?: LucideIcon;
   action?: LabeledAction;
@@ -18,13 +22,14 @@ interface NoticeProps {
 
 /** An inline message that stays until its cause is gone. */
 export function Notice({ tone, message, icon = TriangleAlert, action }: NoticeProps): ReactElement {
+  const { backgroundClass, accentColor, role } = TONES[tone];
   return (
-    <View className={`min-h-touch-target flex-row items-center gap-3 rounded-field px-3.5 ${BACKGROUND_CLASSES[tone]}`}>
-      <Icon icon={icon} color={tone} />
-      <Text role="alert" aria-live="polite" variant="caption" className="flex-1 py-2">
+    <View className={`min-h-touch-target flex-row items-center gap-3 rounded-field px-3.5 ${backgroundClass}`}>
+      <Icon icon={icon} color={accentColor} />
+      <Text role={role} aria-live="polite" variant="caption" className="flex-1 py-2">
         {message}
       </Text>
-      {action && <TextButton {...action} color={tone} />}
+      {action && <TextButton {...action} color={accentColor} />}
     </View>
   );
 }
