@@ -1,3 +1,4 @@
+import type { Kit } from './kit';
 import type { KitFormat } from './kit-formats';
 
 export const KITS_DIRECTORY = 'kits';
@@ -23,4 +24,14 @@ export function getOutputThumbnailPath(kitId: string, format: KitFormat): string
 
 export function getManifestPath(kitId: string): string {
   return `${getKitDirectory(kitId)}/${MANIFEST_FILE_NAME}`;
+}
+
+/** A rename writes the path that the record does not use, then switches the record to it. */
+export function getManifestPaths(kitId: string): [string, string] {
+  return [getManifestPath(kitId), `${getKitDirectory(kitId)}/manifest-renamed.json`];
+}
+
+export function getUnusedManifestPath({ id, manifestPath }: Pick<Kit, 'id' | 'manifestPath'>): string {
+  const [firstPath, secondPath] = getManifestPaths(id);
+  return manifestPath === firstPath ? secondPath : firstPath;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { itemIdSchema } from '@/services/file-collection';
 import { nameSchema } from '@/utils/names';
 
 import { KIT_FORMATS } from './kit-formats';
@@ -22,7 +23,7 @@ export const kitOutputSchema = z.object({
 });
 
 export const kitSchema = z.object({
-  id: z.string().min(1),
+  id: itemIdSchema,
   name: nameSchema,
   createdAt: z.iso.datetime(),
   cropX: cropFractionSchema,

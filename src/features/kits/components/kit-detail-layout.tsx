@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Screen } from '@/components/layout/screen';
+import { SidePanelLayout } from '@/components/layout/side-panel-layout';
+import { sizes } from '@/constants/design-tokens';
+import { useMeasuredSize } from '@/hooks/use-measured-size';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+/** The height of `details` that shows below the summary, as a sign that the page scrolls. */
+const VISIBLE_DETAILS_HEIGHT = sizes.primaryButton;
+
+type KitDetailLayoutProps = Record<'header' | 'pictures' | 'summary' | 'details' | 'actions', ReactNode>;
+
+export function KitDetailLayout({ header, pictures, summary, details, actions }: KitDetailLayoutProps): ReactElement {
+  const { width, height, hasSidePanel } = useWindowLayout();
+  const [viewportSize, handleLayout] = useMeasuredSize();
+
+  if (hasSidePanel && width > height) {
+    const panel = (
+      <>
+        <ScrollView contentContainerClassName="gap-3" alwaysBounceVertical={false}>
+          {summary}
+          {details}
+        </ScrollView>
+        {actions}
+      </>
+    );
+    return (
+      <Screen>
+        <SidePanelLayout panel={panel}>
+          {header}
+          {pictures}
+        </SidePanelLayout>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      {header}
+      <ScrollView onLayout={handleLayout} contentContainerClassName="gap-3" alwaysBounceVertical={false}>
+        <View className="gap-3" style={{ minHeight: viewportSize ? viewportSize.height - VISIBLE_DETAILS_HEIGHT : 0 }}>
+          {pictures}
+          {summary}
+        </View>
+        {details}
+      </ScrollView>
+      {actions}
+    </Screen>
+  );
+}
