@@ -1,17 +1,12 @@
-import { AlphaType, ColorType, Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
+import { AlphaType, ClipOp, ColorType, Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
-import { drawFrame, getAuroraEffect } from './draw-frame';
+import { getAuroraEffects } from './aurora-effects';
+import { drawDetailLayer, drawLightLayer } from './draw-layers';
 import type { FrameState } from '../utils/frame-state';
-import { convertToViewportPoint, type Rectangle, type Size } from '../utils/geometry';
+import { createProjection, type FrameRegion, type Projection, type Rectangle, type Size } from '../utils/geometry';
 
 /** Tiles bound the GPU memory and the duration of each GPU submission, whatever the output size. */
 const TILE_SIZE = 1024;
-
-/** A `window` of a virtual viewport of `sourceSize`, both in source pixels. */
-export interface FrameRegion {
-  sourceSize: Size;
-  window: Rectangle;
-}
 
 let cachedTileSurface: SkSurface | null = null;
 
@@ -23,24 +18,44 @@ function getTileSurface(): SkSurface {
   return cachedTileSurface;
 }
 
-function renderTile(frame: FrameState, tile: Rectangle, viewport: number[]): SkImage {
+/** A failed surface may have lost its GPU context, so the next render starts with a new one. */
+function releaseTileSurface(): void {
+  cachedTileSurface?.dispose();
+  cachedTileSurface = null;
+}
+
+/** Passes are horizontal strips, so one column reveals any opaque pass that the GPU did not draw. */
+function isLastColumnOpaque(image: SkImage): boolean {
+  const info = { width: 1, height: image.height(), colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const pixels = image.readPixels(image.width() - 1, 0, info);
+  return pixels !== null && pixels.every((value, index) => index % 4 !== 3 || value === 255);
+}
+
+function renderTile(frame: FrameState, tile: Rectangle, projection: Projection): SkImage {
+  const effects = getAuroraEffects();
   const surface = getTileSurface();
   const canvas = surface.getCanvas();
-  const bounds = Skia.XYWHRect(0, 0, tile.width, tile.height);
+  const bounds = { x: 0, y: 0, width: tile.width, height: tile.height };
   canvas.save();
-  canvas.clipRect(bounds, 1, false);
+  canvas.clipRect(bounds, ClipOp.Intersect, false);
+  canvas.clear(Skia.Color('transparent'));
   canvas.translate(-tile.x, -tile.y);
-  drawFrame(canvas, getAuroraEffect(), frame, viewport);
+  drawLightLayer(canvas, effects, frame, projection);
+  drawDetailLayer(canvas, effects, frame.scene, projection);
   canvas.restore();
   surface.flush();
+
   const snapshot = surface.makeImageSnapshot(bounds);
-  const image = snapshot.makeNonTextureImage();
-  snapshot.dispose();
-  const info = { width: 1, height: 1, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-  if (image?.readPixels(tile.width - 1, tile.height - 1, info)?.[3] !== 255) {
-    throw new Error(`The GPU readback of the tile at (${tile.x}, ${tile.y}) is not opaque.`);
+  try {
+    const image = snapshot.makeNonTextureImage();
+    if (!image || !isLastColumnOpaque(image)) {
+      image?.dispose();
+      throw new Error(`The GPU readback of the tile at (${tile.x}, ${tile.y}) failed or is not opaque.`);
+    }
+    return image;
+  } finally {
+    snapshot.dispose();
   }
-  return image;
 }
 
 /**
@@ -48,27 +63,28 @@ function renderTile(frame: FrameState, tile: Rectangle, viewport: number[]): SkI
  * caller disposes. Without `region`, the image shows the whole viewport.
  */
 export function renderFrameImage(frame: FrameState, outputSize: Size, region?: FrameRegion): SkImage {
-  const { sourceSize, window: sourceWindow } = region ?? {
-    sourceSize: outputSize,
-    window: { x: 0, y: 0, ...outputSize },
-  };
-  const origin = convertToViewportPoint(sourceWindow, sourceSize);
-  const viewport = [sourceWindow.height / sourceSize.height / outputSize.height, origin.x, origin.y];
-  const output = Skia.Surface.Make(outputSize.width, outputSize.height);
+  const { width, height } = outputSize;
+  if (![width, height].every((length) => Number.isInteger(length) && length > 0)) {
+    throw new RangeError(`outputSize must consist of positive integers, but is ${width} × ${height}.`);
+  }
+  const projection = createProjection(outputSize, region);
+  const output = Skia.Surface.Make(width, height);
   if (!output) {
-    throw new Error(`Could not create a surface of outputSize ${outputSize.width} × ${outputSize.height}.`);
+    throw new Error(`Could not create a surface of outputSize ${width} × ${height}.`);
   }
   try {
-    for (let y = 0; y < outputSize.height; y += TILE_SIZE) {
-      for (let x = 0; x < outputSize.width; x += TILE_SIZE) {
-        const width = Math.min(TILE_SIZE, outputSize.width - x);
-        const height = Math.min(TILE_SIZE, outputSize.height - y);
-        const tileImage = renderTile(frame, { x, y, width, height }, viewport);
+    for (let y = 0; y < height; y += TILE_SIZE) {
+      for (let x = 0; x < width; x += TILE_SIZE) {
+        const tile = { x, y, width: Math.min(TILE_SIZE, width - x), height: Math.min(TILE_SIZE, height - y) };
+        const tileImage = renderTile(frame, tile, projection);
         output.getCanvas().drawImage(tileImage, x, y);
         tileImage.dispose();
       }
     }
     return output.makeImageSnapshot();
+  } catch (error) {
+    releaseTileSurface();
+    throw error;
   } finally {
     output.dispose();
   }

@@ -18,3 +18,29 @@ export function convertToViewportPoint(position: Point, size: Size): Point {
   'worklet';
   return { x: (position.x - size.width / 2) / size.height, y: 1 - position.y / size.height };
 }
+
+/** Maps an image of `width` × `height` pixels to viewport coordinates. */
+export interface Projection extends Size {
+  /** Viewport coordinates of the image's top-left corner. */
+  origin: Point;
+  /** Side of one pixel in viewport units. */
+  pixelSize: number;
+}
+
+/** A `window` of a virtual viewport of `sourceSize`, both in source pixels. */
+export interface FrameRegion {
+  sourceSize: Size;
+  window: Rectangle;
+}
+
+/** Returns the projection of an image of `size` that shows `region`, or the whole viewport without one. */
+export function createProjection(size: Size, region?: FrameRegion): Projection {
+  const sourceSize = region?.sourceSize ?? size;
+  const sourceWindow = region?.window ?? { x: 0, y: 0, ...size };
+  return {
+    width: size.width,
+    height: size.height,
+    origin: convertToViewportPoint(sourceWindow, sourceSize),
+    pixelSize: sourceWindow.height / sourceSize.height / size.height,
+  };
+}

@@ -39,7 +39,7 @@ export const DEFAULT_SCENE_PARAMS: SceneParams = {
 
 const SHUFFLE_RANGES = {
   speed: { min: 0.7, max: 1.4 },
-  bands: { min: 2, max: 5 },
+  bands: { min: 2, max: 4 },
   turbulence: { min: 0.25, max: 0.85 },
   brightness: { min: 0.5, max: 0.75 },
   horizon: { min: 0.25, max: 0.55 },

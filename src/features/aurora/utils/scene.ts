@@ -1,6 +1,6 @@
 import { createColorRamp } from './color-ramp';
+import { blendCompositions, type Composition, createComposition } from './composition';
 import { mixArrays, mixNumbers } from './interpolation';
-import { createRandomGenerator } from './random';
 import type { SceneParams } from './scene-params';
 
 /** Everything that determines the picture apart from time, touch and sound. Plain and serializable. */
@@ -12,13 +12,13 @@ export interface Scene {
   brightness: number;
   horizon: number;
   colorRamp: number[];
-  composition: number[];
+  composition: Composition;
 }
 
 /** `hexColors` holds 2–8 colors, lowest altitude first. Runs on the JS thread. */
 export function createScene(params: SceneParams, hexColors: readonly string[]): Scene {
   const { speed, bands, turbulence, brightness, horizon, seed } = params;
-  const composition = Array.from({ length: 4 }, createRandomGenerator(seed));
+  const composition = createComposition(seed);
   return { speed, bands, turbulence, brightness, horizon, colorRamp: createColorRamp(hexColors), composition };
 }
 
@@ -32,6 +32,12 @@ export function blendScenes(from: Scene, to: Scene, progress: number): Scene {
     brightness: mixNumbers(from.brightness, to.brightness, progress),
     horizon: mixNumbers(from.horizon, to.horizon, progress),
     colorRamp: mixArrays(from.colorRamp, to.colorRamp, progress),
-    composition: mixArrays(from.composition, to.composition, progress),
+    composition: blendCompositions(from.composition, to.composition, progress),
   };
+}
+
+/** Returns the height of the shoreline in viewport coordinates. */
+export function getShorelineY(scene: Scene): number {
+  'worklet';
+  return mixNumbers(0.06, 0.48, scene.horizon);
 }
