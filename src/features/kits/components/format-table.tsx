@@ -60,7 +60,7 @@ function FormatTableRow({ format, width, height, bytes, status }: FormatRow): Re
       className={`flex-row items-center gap-2 py-1 ${isShort || isNarrow ? 'min-h-9' : 'min-h-11'}`}
     >
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <Text variant="label" className="min-w-14">
+        <Text variant="label" className="min-w-16">
           {label}
         </Text>
         <Text variant="mono" color="textSecondary" className="shrink" style={{ letterSpacing: -0.6 }}>

@@ -1,7 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/button';
 import type { FrameState } from '@/features/aurora/utils/frame-state';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useNativePixelSize } from '@/hooks/use-native-pixel-size';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { waitForForeground } from '@/utils/wait-for-foreground';
+import { yieldToEventLoop } from '@/utils/yield-to-event-loop';
 
-export function FrameKitsButton(_props: { getFrame: () => FrameState }): ReactElement | null {
-  return null;
+import { useEditSession } from './edit-session-provider';
+import { createEditSession } from '../services/edit-session';
+
+/** Freezes the frame that is on screen at the press and opens Frame Kits with it. */
+export function FrameKitsButton({ getFrame }: { getFrame: () => FrameState }): ReactElement {
+  const navigation = useNavigation();
+  const { setSession } = useEditSession();
+  const pixelSize = useNativePixelSize();
+  const { isNarrow } = useWindowLayout();
+
+  const opening = useAsyncAction(async () => {
+    const frame = getFrame();
+    await yieldToEventLoop();
+    await waitForForeground();
+    setSession(createEditSession(frame, pixelSize));
+    navigation.navigate('FrameKits');
+  }, "Couldn't freeze this frame. Try again.");
+
+  // A narrow window has room for the label only.
+  return (
+    <Button
+      label="Frame Kits"
+      icon={isNarrow ? undefined : Layers}
+      isBusy={opening.isPending && !isNarrow}
+      onPress={opening.run}
+    />
+  );
 }
