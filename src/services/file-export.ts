@@ -75,7 +75,7 @@ export async function saveToPhotos(
     }
   } catch (error) {
     if (savedCount === 0) throw error;
-    throw new UserFacingError(`Only ${savedCount} of ${images.length} were saved to Photos.`, { cause: error });
+    throw new UserFacingError(`Saved only ${savedCount} of ${images.length} to Photos.`, { cause: error });
   } finally {
     await files.delete(directory).catch(logHandledError);
   }

@@ -16,7 +16,7 @@ export function createFakeFiles({ interceptCall } = createFaultInjector()) {
     contents,
     documentUri: 'file:///documents/',
     async write(path: string, bytes: Uint8Array) {
-      await interceptCall('files.write', path);
+      await interceptCall('files.write', path, () => contents.set(path, bytes.slice(0, bytes.length / 2)));
       contents.set(path, Uint8Array.from(bytes));
       modificationTimes.set(path, Date.now());
     },
@@ -40,7 +40,10 @@ export function createFakeFiles({ interceptCall } = createFaultInjector()) {
       contents.delete(sourcePath);
     },
     async delete(path: string) {
-      await interceptCall('files.delete', path);
+      await interceptCall('files.delete', path, () => {
+        const filePaths = findSubtreePaths(contents.keys(), path);
+        for (const filePath of filePaths.slice(0, filePaths.length / 2)) contents.delete(filePath);
+      });
       for (const filePath of findSubtreePaths(contents.keys(), path)) contents.delete(filePath);
     },
     async list(directoryPath: string) {

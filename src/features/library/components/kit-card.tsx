@@ -6,6 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { OverflowMenu, type MenuAction } from '@/components/ui/overflow-menu';
 import { Text } from '@/components/ui/text';
 import { DamagedImagePlaceholder, Thumbnail } from '@/components/ui/thumbnail';
@@ -61,9 +62,10 @@ export const KitCard = memo(function KitCard({ kit }: { kit: Kit }): ReactElemen
         role="button"
         aria-label={`Open ${kit.name}, ${details}, ${status ? SPOKEN_STATUSES[status] : 'Checking'}`}
         onPress={() => navigation.navigate('KitDetail', { kitId: kit.id })}
-        className="grow gap-2.5 p-2 pb-3 active:opacity-pressed"
+        className="grow justify-between gap-2.5 p-2 pb-3.5 active:opacity-pressed"
       >
         <KitPreviews kit={kit} fileStatuses={fileStatuses} />
+        {status === 'changed' && <Notice tone="warning" message={FILES_CHANGED_MESSAGE} />}
         <View className="gap-0.5 pl-1.5 pr-10">
           <View className="flex-row items-center gap-3">
             <Text variant="heading" numberOfLines={1} className="flex-1">
@@ -74,14 +76,9 @@ export const KitCard = memo(function KitCard({ kit }: { kit: Kit }): ReactElemen
           <Text variant="caption" color="textSecondary">
             {details}
           </Text>
-          {status === 'changed' && (
-            <Text variant="caption" color="warning">
-              {FILES_CHANGED_MESSAGE}
-            </Text>
-          )}
         </View>
       </Pressable>
-      <View className="absolute bottom-2 right-0.5">
+      <View className="absolute bottom-5 right-0.5">
         <OverflowMenu
           name={kit.name}
           actions={menuActions}
