@@ -39,6 +39,7 @@ export const deviceMicrophone: Microphone = {
   async start() {
     await discardRecorder();
     await setAudioModeAsync({ ...MIXING_MODE, allowsRecording: true });
+    // eslint-disable-next-line import/namespace -- the rule cannot see the members of a native module
     activeRecorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS);
     await activeRecorder.prepareToRecordAsync();
     activeRecorder.record();

@@ -1,40 +1,23 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { FloatingSurface } from '@/components/ui/floating-surface';
 import { Icon } from '@/components/ui/icon';
-import { Sheet } from '@/components/ui/sheet';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
-import type { Composition } from '@/features/canvas/utils/composition';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
-import { BuiltinPaletteGrid } from './builtin-palette-grid';
+import { PaletteSheet, type PaletteSelectionProps } from './palette-sheet';
 import { GradientFill } from './palette-swatch';
-import { usePaletteStore } from '../stores/palette-store';
+import { useUserPalettes } from '../stores/palette-store';
 import { findCompositionPalette } from '../utils/find-palette';
-import type { Palette } from '../utils/palette';
-
-interface PaletteButtonProps {
-  composition: Composition;
-  onSelect: (palette: Palette) => Promise<void> | void;
-  /** Receives unsaved colors to show on the aurora behind the sheet, then null. */
-  onPreview: (colors: string[] | null) => void;
-}
 
 /** The floating chip that names the palette of `composition`, with the Palette Sheet that it opens. */
-export function PaletteButton({ composition, onSelect }: PaletteButtonProps): ReactElement {
+export function PaletteButton(props: PaletteSelectionProps): ReactElement {
+  const { composition } = props;
   const [isOpen, setIsOpen] = useState(false);
-  const { isNarrow, isShort } = useWindowLayout();
-  const userPalettes = useStore(usePaletteStore().state, (state) => state.records);
-  const palette = findCompositionPalette(composition, userPalettes);
-  const name = palette?.name ?? 'Custom';
-  const selectAction = useAsyncAction(
-    async (next: Palette) => onSelect(next),
-    "Couldn't change the palette. Try again.",
-  );
+  const { isNarrow } = useWindowLayout();
+  const name = findCompositionPalette(composition, useUserPalettes().records)?.name ?? 'Custom';
 
   return (
     <>
@@ -55,11 +38,7 @@ export function PaletteButton({ composition, onSelect }: PaletteButtonProps): Re
           <Icon icon={ChevronDown} size="small" />
         </Pressable>
       </FloatingSurface>
-      {isOpen && (
-        <Sheet title="Palettes" onClose={() => setIsOpen(false)} hasScrim={false} maxHeightFraction={isShort ? 1 : 0.6}>
-          <BuiltinPaletteGrid selectedId={palette?.id} onSelect={selectAction.run} />
-        </Sheet>
-      )}
+      {isOpen && <PaletteSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
