@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useAsyncAction } from '@/hooks/use-async-action';
+
+import { parseDuration } from '../utils/duration-text';
+import type { ResolvedKeyframe } from '../utils/resolve-sequence';
+import { MAX_DURATION_SEC, MIN_DURATION_SEC } from '../utils/sequence';
+
+const PRESETS_SEC = [5, 10, 30, 60, 120];
+
+interface DurationSheetProps {
+  keyframe: ResolvedKeyframe;
+  /** If it rejects, the error is shown and the typed text stays. */
+  onSave: (durationSec: number) => Promise<void>;
+  onClose: () => void;
+}
+
+export function DurationSheet({ keyframe, onSave, onClose }: DurationSheetProps): ReactElement {
+  const initialText = String(keyframe.durationSec);
+  const [text, setText] = useState(initialText);
+  const { durationSec, errorMessage } = parseDuration(text);
+  const saveAction = useAsyncAction(async (nextDurationSec: number | null) => {
+    if (nextDurationSec === null) return;
+    await onSave(nextDurationSec);
+    onClose();
+  }, "Couldn't save the duration. Try again.");
+
+  return (
+    <Sheet title="Duration" onClose={onClose} isDismissible={text === initialText}>
+      <Text variant="detail" color="textSecondary">
+        {`How long “${keyframe.moment.name}” takes to become the next keyframe.`}
+      </Text>
+      <View className="flex-row gap-2">
+        {PRESETS_SEC.map((presetSec) => (
+          <Pressable
+            key={presetSec}
+            role="button"
+            aria-label={`${presetSec} seconds`}
+            aria-selected={presetSec === durationSec}
+            onPress={() => saveAction.run(presetSec)}
+            className={`h-touch-target flex-1 items-center justify-center rounded-full border bg-surface-raised active:opacity-pressed ${presetSec === durationSec ? 'border-primary' : 'border-transparent'}`}
+          >
+            <Text variant="mono" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{`${presetSec} s`}</Text>
+          </Pressable>
+        ))}
+      </View>
+      <TextField
+        label="Seconds"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => saveAction.run(durationSec)}
+        errorMessage={errorMessage}
+        suffix={`${MIN_DURATION_SEC}–${MAX_DURATION_SEC}`}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
+      <Button
+        label="Save"
+        isDisabled={durationSec === null}
+        isBusy={saveAction.isPending}
+        onPress={() => saveAction.run(durationSec)}
+      />
+    </Sheet>
+  );
+}
