@@ -8,6 +8,7 @@ const LIBRARY_MESSAGES = [
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props/,
   /useNativeDriver/,
+  /could not find scrollable ref/,
   /Reduced motion setting is enabled/,
 ];
 

@@ -5,11 +5,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { durations, sizes } from '@/constants/design-tokens';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { IconButton } from './icon-button';
@@ -33,8 +34,12 @@ interface SheetProps extends PropsWithChildren {
   maxHeightFraction?: number;
 }
 
+interface SheetContextValue extends Pick<SheetProps, 'title' | 'onClose' | 'footer'> {
+  onFooterLayout: (event: LayoutChangeEvent) => void;
+}
+
 /** The library takes the header and footer as component types, so their props travel through this context. */
-const SheetContext = createContext<Pick<SheetProps, 'title' | 'onClose' | 'footer'> | null>(null);
+const SheetContext = createContext<SheetContextValue | null>(null);
 
 export function useIsInsideSheet(): boolean {
   return useContext(SheetContext) !== null;
@@ -77,11 +82,11 @@ function SheetHeader(): ReactElement | null {
 }
 
 function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
-  const footer = useContext(SheetContext)?.footer;
+  const sheet = useContext(SheetContext);
   return (
     <BottomSheetFooter {...footerProps}>
-      <View className="bg-sheet-background pt-2">
-        <SheetSection isLast>{footer}</SheetSection>
+      <View onLayout={sheet?.onFooterLayout} className="bg-sheet-background pt-2">
+        <SheetSection isLast>{sheet?.footer}</SheetSection>
       </View>
     </BottomSheetFooter>
   );
@@ -100,6 +105,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { width, height, padding } = useWindowLayout();
   const hasFooter = footer !== undefined;
+  const [footerSize, onFooterLayout] = useMeasuredSize();
   useBackButton(onClose);
 
   return (
@@ -113,7 +119,7 @@ export function Sheet({
             className={`flex-1 ${hasScrim ? 'bg-scrim' : 'bg-transparent'}`}
           />
         </Animated.View>
-        <SheetContext value={{ title, onClose, footer }}>
+        <SheetContext value={{ title, onClose, footer, onFooterLayout }}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
@@ -130,12 +136,9 @@ export function Sheet({
             handleComponent={SheetHeader}
             footerComponent={hasFooter ? SheetFooter : undefined}
           >
-            <BottomSheetScrollView
-              enableFooterMarginAdjustment={hasFooter}
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-            >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
               <SheetSection isLast={!hasFooter}>{children}</SheetSection>
+              {hasFooter && <View style={{ height: footerSize?.height }} />}
             </BottomSheetScrollView>
           </BottomSheet>
         </SheetContext>
