@@ -8,6 +8,7 @@ const GAP = 6;
 
 export interface ContactSheet {
   name: string;
+  description: string;
   cellSize: Size;
   columnCount: number;
   frames: FrameState[];

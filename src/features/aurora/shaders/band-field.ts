@@ -72,11 +72,13 @@ float4 sampleDrift(float column) {
 ColumnField createColumnField(float column, float4 drift) {
   // The tilt levels off at the sides, so a band that is steep on a phone still spans a wide viewport.
   float slope = tilt * column * inversesqrt(1.0 + tiltFalloff * column * column);
+  // The shear of the folds grows as the tilt is lost. Without either, a fold would close into a ring.
+  float sideShear = 0.6 * waveFrequency.x * (tilt * column - slope);
   float curvature = arch * column * column / (1.0 + 2.5 * abs(column));
   return ColumnField(
     baseElevation + slope - curvature + swellAmplitude * drift.x + flutterAmplitude * drift.y * drift.w,
-    waveAmplitude * (1.0 + float2(0.1, 0.4) * drift.yx),
-    wavePhase + waveShear * column + float4(0.25, 0.9, 0.6, 0.0) * drift.yzyx);
+    waveAmplitude * (1.0 + float2(0.18, 0.4) * drift.xy),
+    wavePhase + waveShear * column + float4(0.6, 0.9, 0.6, 0.0) * drift.xzyx + float4(sideShear, 0.0, 0.0, 0.0));
 }
 
 float4 sampleWaves(ColumnField field, float elevation) {

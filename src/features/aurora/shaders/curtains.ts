@@ -19,16 +19,24 @@ uniform float4 rayScroll;
 uniform float rayContrast;
 uniform float curtainHeight;
 uniform float thickness;
+uniform float crownStrength;
+uniform float colorRate; // How fast the color ramp is traversed with altitude.
 
 const float STEP_SIZE = ${STEP_SIZE};
 const float MAX_ALTITUDE = ${STEP_COUNT - 1}.0 * STEP_SIZE;
+const float GLOW_RAMP_POSITION = 0.2;
 const float4 RAY_FREQUENCY = float4(15.0, 47.0, 127.0, 310.0);
 
 struct Emission {
   float intensity;
-  float colorMoment; // Intensity times position on the color ramp.
+  float2 colorMoments; // Sums of intensity * p and intensity * p^2, where p is the position on the color ramp.
   float scatteredLight;
 };
+
+void addLight(inout Emission emission, float intensity, float rampPosition) {
+  emission.intensity += intensity;
+  emission.colorMoments += intensity * rampPosition * float2(1.0, rampPosition);
+}
 
 // Converts four noise octaves to a ray. x: the reciprocal of its height, y: its brightness.
 float2 createRay(float4 noise) {
@@ -52,8 +60,8 @@ float computeProfile(float altitude, float2 ray, float fade) {
   float height = altitude * ray.x;
   float border = saturate(1.0 - 6.0 * altitude);
   float body = 1.0 / (1.0 + height * (5.5 + 170.0 * height * height));
-  float crown = 0.06 * fade;
-  return (body + crown) * fade * ray.y + (0.3 + 0.45 * ray.y) * border * border * border;
+  float crown = crownStrength * fade;
+  return (body + crown) * fade * ray.y + (0.45 + 0.55 * ray.y) * border * border * border;
 }
 
 // 1 on a band, falling to 0 halfway to the next one.
@@ -63,11 +71,10 @@ float computeProximity(float offset) {
 }
 
 // The bloom on both sides of the nearest lower border.
-Emission computeHalo(float value, float width, float activityWave) {
+float computeHalo(float value, float width, float activityWave) {
   float band = floor(value + 0.5);
   float offset = (value - band) / width;
-  float halo = 0.15 * getBandActivity(band, activityWave) * computeProximity(value - band) / (1.0 + 0.12 * offset * offset);
-  return Emission(halo, 0.2 * halo, 0.0);
+  return 0.12 * getBandActivity(band, activityWave) * computeProximity(value - band) / (1.0 + 0.12 * offset * offset);
 }
 
 // Two ray patterns alternate along the bands, so that overlapping curtains do not share their rays.
@@ -83,7 +90,9 @@ Emission integrateColumn(ColumnField field, float elevation, float baseWidth, fl
   float4 upperWaves = sampleWaves(field, knot + STEP_SIZE);
   float4 lowerWaves = sampleWaves(field, knot);
   float stepLength = elevation - knot;
-  Emission emission = computeHalo(upperValue, baseWidth, pixelWaves.z);
+
+  Emission emission = Emission(0.0, float2(0.0), 0.0);
+  addLight(emission, computeHalo(upperValue, baseWidth, pixelWaves.z), GLOW_RAMP_POSITION);
 
   for (int stepIndex = 0; stepIndex < ${STEP_COUNT}; stepIndex++) {
     float lowerValue = evaluateField(field, knot, lowerWaves);
@@ -99,8 +108,7 @@ Emission integrateColumn(ColumnField field, float elevation, float baseWidth, fl
     float weight = getBandActivity(band, modulation.x) * stepLength;
     float fade = saturate(1.6 * (MAX_ALTITUDE - altitude));
     float intensity = kernel.x * bandDensity * weight * computeProfile(altitude, ray, fade);
-    emission.intensity += intensity;
-    emission.colorMoment += intensity * min(altitude * (0.75 + 0.62 * ray.x), 1.0);
+    addLight(emission, intensity, min(colorRate * altitude * (0.75 + 0.62 * ray.x), 1.0));
     emission.scatteredLight += computeProximity(middleValue - band) * weight * fade * fade * fade;
 
     // sin(a - d) = 2 cos(d) sin(a) - sin(a + d) advances the waves without evaluating a sine.
@@ -114,8 +122,8 @@ Emission integrateColumn(ColumnField field, float elevation, float baseWidth, fl
   return emission;
 }
 
-// blur widens the bands, in elevation, and suppresses the fine rays.
-Emission computeEmission(RayPoint point, float blur) {
+// blur widens the bands, in elevation. excitation lights up rays even where there is no curtain.
+Emission computeEmission(RayPoint point, float blur, float excitation) {
   float4 drift = sampleDrift(point.column);
   float4 contrast = getOctaveWeights(point.columnsPerPixel * RAY_FREQUENCY) * rayContrast;
   float4 rayPosition = point.column * RAY_FREQUENCY;
@@ -126,6 +134,9 @@ Emission computeEmission(RayPoint point, float blur) {
   float elevation = point.elevation + thickness * dot(firstNoise + secondNoise, float4(0.0, 0.05, 0.11, 0.12));
   float softness = 1.0 + 0.7 * min(abs(point.elevation + 0.2), 1.0) + 0.25 * drift.y;
   float width = min((thickness * softness + blur) * bandDensity, 0.2);
-  return integrateColumn(createColumnField(point.column, drift), elevation, width, createRay(firstNoise), createRay(secondNoise));
+  float2 firstRay = createRay(firstNoise);
+  Emission emission = integrateColumn(createColumnField(point.column, drift), elevation, width, firstRay, createRay(secondNoise));
+  addLight(emission, 0.022 * excitation * excitation * firstRay.y * firstRay.y, GLOW_RAMP_POSITION);
+  return emission;
 }
 `;

@@ -7,7 +7,7 @@ import { RAMP_STOP_COUNT } from '../utils/color-ramp';
 /** Unrolled, because indexing a uniform array in a loop is slow on some drivers. */
 const RAMP_SEGMENTS = Array.from(
   { length: RAMP_STOP_COUNT - 1 },
-  (_, index) => `color = mix(color, ramp[${index + 1}], saturate(stop - ${index}.0));`,
+  (_, index) => `color += (ramp[${index + 1}] - ramp[${index}]) * saturate(0.5 + (stop - ${index}.5) * sharpness);`,
 ).join('\n  ');
 
 /** The color of the sky, shared by the sky and by its reflection. */
@@ -28,7 +28,9 @@ float getPeakChannel(float3 color) {
   return max(color.r, max(color.g, color.b));
 }
 
-float3 sampleRamp(float position) {
+// Samples the ramp through a box filter. At spread 0 the filter is 1.4 stops wide.
+float3 sampleRamp(float position, float spread) {
+  float sharpness = 1.0 / (1.4 + 9.0 * spread);
   float stop = position * ${RAMP_STOP_COUNT - 1}.0;
   float3 color = ramp[0];
   ${RAMP_SEGMENTS}
@@ -36,26 +38,35 @@ float3 sampleRamp(float position) {
 }
 
 // Overlapping curtains average their positions on the ramp instead of their colors, so the sum never turns gray.
+// The spread of the positions softens the result, which would otherwise show contours between contrasting colors.
 // Dim light moves up the ramp, away from the pale first color.
 float3 colorizeEmission(Emission emission, float gain) {
   float intensity = emission.intensity * gain;
-  float position = 0.9 * emission.colorMoment / (emission.intensity + 1e-5) - 0.04 + 0.24 / (1.0 + intensity * intensity);
-  return sampleRamp(position) * intensity + glowColor * emission.scatteredLight * gain * 0.1;
+  float2 moments = emission.colorMoments / (emission.intensity + 1e-5);
+  float deviation = sqrt(max(moments.y - moments.x * moments.x, 0.0));
+  float position = 0.9 * moments.x - 0.05 + 0.23 / (1.0 + intensity * intensity);
+  return sampleRamp(position, deviation) * intensity + glowColor * emission.scatteredLight * gain * 0.06;
 }
 
 // Dim orange and yellow read as brown. Removing part of their green turns them crimson, like embers.
 float3 removeBrown(float3 color) {
   float yellow = max(min(color.r, color.g) - color.b, 0.0) * (1.0 - smoothstep(0.0, 0.9, getPeakChannel(color)));
-  float brown = yellow * smoothstep(0.7, 1.15, color.r / (color.g + 1e-5));
-  return color + float3(0.0, -0.72, 0.14) * brown;
+  float brown = yellow * smoothstep(0.45, 1.4, color.r / (color.g + 1e-5));
+  return color + float3(0.0, -0.8, 0.2) * brown;
+}
+
+// Dim light shifts towards blue, as it does for the dark-adapted eye. Pale palettes fade to silver instead of gray.
+float3 applyPurkinjeShift(float3 color) {
+  float gray = min(color.r, min(color.g, color.b));
+  return color + float3(-0.34, -0.16, 0.3) * gray / (1.0 + 4.0 * getPeakChannel(color));
 }
 
 // Compresses the peak channel towards 1, which keeps the hue, and whitens only the brightest cores.
 float3 mapTone(float3 radiance) {
-  float3 color = removeBrown(radiance);
+  float3 color = applyPurkinjeShift(removeBrown(radiance));
   float peak = getPeakChannel(color);
-  float whiteness = 0.74 * peak * peak / (peak * peak + 16.0);
-  return mix(color, float3(peak), whiteness) * inversesqrt(1.0 + peak * (0.6 + peak));
+  float whiteness = 0.76 * peak * peak / (peak * peak + 12.0);
+  return mix(color, float3(peak), whiteness) * inversesqrt(1.0 + peak * (0.45 + peak));
 }
 
 float3 computeSkyRadiance(float2 point, float blur) {
@@ -63,8 +74,8 @@ float3 computeSkyRadiance(float2 point, float blur) {
   float2 source = float2(point.x - touch.x, max(point.y - touch.y, 0.0)) * skyScale;
   RayPoint rayPoint = convertToRayPoint(source, (pixelSize + 0.1 * blur) * skyScale);
   float extinction = smoothstep(-0.01, 0.15, point.y);
-  float gain = exposure * (1.0 + 2.2 * touch.z) * rayPoint.visibility * extinction;
-  float3 airglow = mix(zenithColor, horizonColor, exp(-6.0 * point.y)) + 0.07 * touch.z * touch.z * glowColor;
-  return colorizeEmission(computeEmission(rayPoint, blur), gain) + airglow;
+  float gain = exposure * (1.0 + 1.8 * touch.z) * rayPoint.visibility * extinction;
+  float3 airglow = mix(zenithColor, horizonColor, exp(-6.0 * point.y));
+  return colorizeEmission(computeEmission(rayPoint, blur, touch.z), gain) + airglow;
 }
 `;

@@ -24,7 +24,7 @@ half4 main(float2 position) {
   float2 offset = (grid - cell - 0.2 - 0.6 * traits.xy) / CELLS_PER_UNIT;
 
   // A power law: a few bright stars among many faint ones.
-  float flux = 0.03 * random.x / (1.009 - random.x);
+  float flux = 0.024 * random.x * random.x / (1.007 - random.x);
   // A Gaussian, convolved with the pixel so that a star keeps its total light at any resolution.
   float variance = MIN_STAR_VARIANCE * (1.0 + 1.1 * flux);
   float blurredVariance = variance + 0.35 * pixelSize * pixelSize;

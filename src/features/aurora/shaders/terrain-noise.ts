@@ -10,12 +10,12 @@ struct Profiles {
   float4 slope;
 };
 
-// Four zigzag lines in [0, 1] whose vertices alternate between peaks and saddles.
+// Four zigzag lines in [0, 1] whose vertices are peaks at odd x and saddles at even x.
 Profiles sampleProfiles(float4 x, float4 phase) {
   float4 index = floor(x);
   float4 isOdd = mod(index, 2.0);
-  float4 start = 0.45 * morphValues(hashIndices(index), phase) + 0.55 * isOdd;
-  float4 end = 0.45 * morphValues(hashIndices(index + 1.0), phase) + 0.55 * (1.0 - isOdd);
+  float4 start = 0.36 * morphValues(hashIndices(index), phase) + 0.64 * isOdd;
+  float4 end = 0.36 * morphValues(hashIndices(index + 1.0), phase) + 0.64 * (1.0 - isOdd);
   return Profiles(mix(start, end, x - index), end - start);
 }
 
@@ -34,17 +34,19 @@ float3 sampleNoiseWithGradient(float2 point, float phase) {
   return float3(mix(rows.x, rows.y, weight.y), gradient * weightSlope);
 }
 
-// Ridged fractal noise: height in x and gradient in yz. The zero set of each octave becomes a sharp crest.
-// Crests are rounded over blur, in scene units, and smaller octaves fade out.
-float3 computeRelief(float2 point, float phase, float blur) {
-  float3 relief = float3(0.0);
+// Ridged fractal noise: height in x and gradient in yz; w is a rougher height for skylines.
+// The zero set of each octave becomes a sharp crest. Crests are rounded over blur, and smaller octaves fade out.
+float4 computeRelief(float2 point, float phase, float blur) {
+  float4 relief = float4(0.0);
   float2x2 basis = float2x2(19.0, -7.0, 7.0, 13.0);
   float amplitude = 0.019;
   for (int octave = 0; octave < 5; octave++) {
     float2 warped = point + float2(0.7 * relief.x, 0.0);
     float3 noise = sampleNoiseWithGradient(basis * warped + 17.3 * float(octave), phase);
     float side = clamp(2.0 * noise.x * amplitude / blur, -1.0, 1.0);
-    relief += amplitude * saturate(1.5 * amplitude / blur) * float3(0.4 - abs(noise.x), -side * (noise.yz * basis));
+    float height = 0.4 - abs(noise.x);
+    float weight = amplitude * saturate(1.5 * amplitude / blur);
+    relief += weight * float4(height, -side * (noise.yz * basis), height * (0.45 + 0.2 * float(octave)));
     basis = float2x2(1.9, 1.15, -1.15, 1.9) * basis;
     amplitude *= 0.44;
   }

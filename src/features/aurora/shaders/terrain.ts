@@ -1,20 +1,21 @@
 import { COMMON_SKSL } from './common';
+import { REFLECTION_SKSL } from './reflection';
 import { TERRAIN_NOISE_SKSL } from './terrain-noise';
-import { MIRROR_SCALE } from './water';
 
 /** No terrain is higher than `rangeHeight` plus this margin. */
-export const TERRAIN_MARGIN = 0.012;
+export const TERRAIN_MARGIN = 0.01;
 
 /** The terrain of the detail layer and its reflection, premultiplied: a far range, the main range and headlands. */
 export const TERRAIN_SKSL = `
 ${COMMON_SKSL}
+${REFLECTION_SKSL}
 ${TERRAIN_NOISE_SKSL}
 
 uniform float4 terrainPhase;
 uniform float rangeHeight;
 uniform float rangeFrequency;
-uniform float valleyX;
-uniform float valleyDepth;
+uniform float summitX; // Position of the main summit.
+uniform float summitProminence;
 uniform float snowCover;
 uniform float headlandHeight;
 uniform float2 bayEdges;
@@ -32,7 +33,15 @@ float2 mirrorPoint(float2 point, float depth) {
   float2 ripples = sampleNoise((float2(131.0, 53.0) / (depth + 0.15) + point.x * float2(19.0, -27.0)).xyxy).xy;
   return float2(
     point.x + 0.02 * depth * (ripples.x + ripples.y),
-    max(point.y, 0.0) + depth * (${MIRROR_SCALE} + 0.06 * ripples.x));
+    max(point.y, 0.0) + depth * (MIRROR_SCALE + 0.06 * ripples.x));
+}
+
+// x: the summits of the main range, y: their shoulders, z: the far range, w: the headlands.
+// The relief shifts the first two sideways, so that the ridge below each summit zigzags.
+Profiles sampleSkylines(float x, float reliefHeight) {
+  float4 frequency = float4(rangeFrequency, 2.7 * rangeFrequency, 13.0, 7.0);
+  float4 offset = float4(1.0, float3(40.0, 80.0, 120.0) + 2.0 * terrainPhase.wxy);
+  return sampleProfiles((x - summitX + reliefHeight * float4(1.2, 1.6, 0.0, 0.0)) * frequency + offset, terrainPhase.xyzx);
 }
 
 float getCoverage(float y, float summit, float blur) {
@@ -50,24 +59,22 @@ float3 shadeMountain(float y, float2 gradient, float reliefHeight) {
   float altitude = saturate(y / rangeHeight);
   float snow = smoothstep(-0.12, 0.12, normal.y - 0.88 + 0.45 * snowCover + 0.5 * altitude - 5.0 * reliefHeight);
   float3 surface = mix(0.14, 1.0, snow) * (groundLight * (0.04 + diffuse * diffuse) + STARLIGHT);
-  return surface * (0.18 + 1.4 * altitude) + horizonColor * (0.06 + 0.22 * exp(-35.0 * y));
+  return surface * (0.16 + 1.6 * altitude) + horizonColor * (0.06 + 0.34 * exp(-35.0 * y));
 }
 
-// profiles.x is the line of the summits and profiles.y that of their shoulders.
-float4 drawMainRange(float4 background, float2 point, Profiles profiles, float3 relief, float blur) {
-  float fromValley = (point.x - valleyX) / 0.15;
-  float height = rangeHeight * (1.0 - valleyDepth * exp(-fromValley * fromValley));
+float4 drawMainRange(float4 background, float2 point, Profiles profiles, float4 relief, float blur) {
+  float height = rangeHeight * (1.0 - summitProminence * (0.5 - 0.5 * cos(9.0 * (point.x - summitX))));
   float peak = profiles.height.x;
-  float summit = height * (0.08 + peak * (0.3 + 0.44 * peak) + 0.18 * profiles.height.y) + 0.5 * relief.x;
+  float summit = height * (0.08 + peak * (0.3 + 0.44 * peak) + 0.18 * profiles.height.y) + relief.w;
   // The slope of the skyline continues down the face, which gives each peak a lit side and a shaded side.
   float skylineSlope = height * rangeFrequency * ((0.3 + 0.88 * peak) * profiles.slope.x + 0.35 * profiles.slope.y);
   float2 gradient = 1.15 * relief.yz + float2(skylineSlope * smoothstep(0.0, 0.8 * max(summit, 0.01), point.y), 0.0);
   return drawOver(background, shadeMountain(point.y, gradient, relief.x), getCoverage(point.y, summit, blur));
 }
 
-float4 drawFarRange(float y, float profile, float3 relief, float blur) {
+float4 drawFarRange(float y, float profile, float4 relief, float blur) {
   float3 color = horizonColor * 0.36 + groundLight * 0.5 * y * saturate(0.3 - relief.y * lightDirection);
-  return drawOver(float4(0.0), color, getCoverage(y, 0.024 + 0.04 * profile + 0.5 * relief.x, blur));
+  return drawOver(float4(0.0), color, getCoverage(y, 0.022 + 0.036 * profile + 1.2 * relief.w, blur));
 }
 
 // Four interleaved rows of conifers: triangles with serrated sides.
@@ -94,9 +101,8 @@ half4 main(float2 position) {
   float2 point = mirrorPoint(scenePoint, depth);
   float blur = pixelSize + 0.05 * depth;
 
-  float3 relief = computeRelief(point, terrainPhase.w, blur);
-  float4 profileX = (point.x + relief.x * float4(1.2, 1.6, 0.0, 0.0)) * float4(rangeFrequency, 2.7 * rangeFrequency, 13.0, 7.0);
-  Profiles profiles = sampleProfiles(profileX + 2.0 * terrainPhase.zwxy + float4(0.0, 40.0, 80.0, 120.0), terrainPhase.xyzx);
+  float4 relief = computeRelief(point, terrainPhase.w, blur);
+  Profiles profiles = sampleSkylines(point.x, relief.x);
 
   float4 color = drawFarRange(point.y, profiles.height.z, relief, blur);
   color = drawMainRange(color, point, profiles, relief, blur);
@@ -104,7 +110,7 @@ half4 main(float2 position) {
   color *= 1.0 - 0.45 * exp(-110.0 * point.y);
   color = drawHeadlands(color, point, profiles.height.w, relief.x, blur);
 
-  float reflectance = depth > 0.0 ? 0.76 : 1.0;
+  float3 reflectance = encodeColor(float3(computeReflectance(depth)));
   return half4(color.rgb * reflectance + getDither(position) * color.a, color.a);
 }
 `;

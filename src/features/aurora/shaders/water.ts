@@ -1,11 +1,10 @@
+import { REFLECTION_SKSL } from './reflection';
 import { SKY_LIGHT_SKSL } from './sky-light';
-
-/** A point at `depth` below the shoreline mirrors the scene at `depth * MIRROR_SCALE` above it. */
-export const MIRROR_SCALE = 1.35;
 
 /** The light layer below the shoreline: the sky, mirrored by a rippled lake. */
 export const WATER_SKSL = `
 ${SKY_LIGHT_SKSL}
+${REFLECTION_SKSL}
 
 uniform float4 rippleScroll;
 
@@ -20,16 +19,11 @@ float computeRippleSlope(float x, float depth) {
   return dot(ripples * getOctaveWeights(1.5 * RIPPLE_FREQUENCY * range * range * pixelSize), float4(0.3, 0.45, 0.6, 0.5));
 }
 
-// Fresnel reflectance: 1 at the shoreline, lowest in the foreground.
-float computeReflectance(float depth) {
-  return 0.07 + 0.5 * exp(-7.0 * depth) + 0.43 * exp(-150.0 * depth);
-}
-
 half4 main(float2 position) {
   float2 point = convertToScenePoint(position);
   float depth = max(-point.y, 0.0);
   float slope = computeRippleSlope(point.x, depth);
-  float2 mirrored = float2(point.x + 0.025 * slope * depth, ${MIRROR_SCALE} * depth * (1.0 + 0.07 * slope));
+  float2 mirrored = float2(point.x + 0.025 * slope * depth, MIRROR_SCALE * depth * (1.0 + 0.07 * slope));
   float3 radiance = computeSkyRadiance(mirrored, 0.008 + 0.12 * depth) * computeReflectance(depth) * (1.0 + 0.18 * slope);
   return half4(encodeColor(mapTone(radiance * WATER_TINT)) + getDither(position), 1.0);
 }

@@ -16,8 +16,8 @@ export function computeAmbientLight(scene: Scene): AmbientLight {
       (channel, index) => (base[index] ?? 0) + channel * amount * (0.4 + scene.brightness),
     );
   return {
-    horizonColor: addTint([0.002, 0.011, 0.036], 3, 0.04),
+    horizonColor: addTint([0.002, 0.013, 0.038], 4, 0.034),
     zenithColor: addTint([0.0005, 0.0012, 0.006], 5, 0.002),
-    groundLight: addTint([0.05, 0.09, 0.17], 2, 0.27),
+    groundLight: addTint([0.05, 0.09, 0.17], 2, 0.32),
   };
 }

@@ -80,8 +80,8 @@ function createEmissionUniforms(scene: Scene, soundLevel: number): Uniforms {
   return {
     ramp,
     glowColor: getLinearColor(colorRamp, 3),
-    exposure: exposure * (1 + 0.9 * soundLevel),
-    curtainHeight: composition.curtainHeight * (1.14 - 0.05 * bands) * (1 + 0.45 * soundLevel),
+    exposure: exposure * (1 + 1.1 * soundLevel),
+    curtainHeight: composition.curtainHeight * (1.14 - 0.05 * bands) * (1 + 0.65 * soundLevel),
     rayContrast: composition.rayContrast * (0.8 + 0.4 * turbulence) * (1 + 0.25 * soundLevel),
   };
 }

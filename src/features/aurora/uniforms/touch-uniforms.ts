@@ -1,6 +1,6 @@
 import type { Uniforms } from '@shopify/react-native-skia';
 
-import { MIRROR_SCALE } from '../shaders/water';
+import { MIRROR_SCALE } from '../shaders/reflection';
 import { computeSmoothStep } from '../utils/interpolation';
 import {
   type Drag,
@@ -16,7 +16,7 @@ const MAX_DRAG_DISPLACEMENT = 0.17;
 const MIN_DRAG_RADIUS = 0.17;
 /** The kernel's steepest slope is 1.72 / radius, so a radius that grows at this rate never folds the picture. */
 const DRAG_RADIUS_PER_DISPLACEMENT = 1.8;
-const MAX_PULSE_RADIUS = 0.5;
+const MAX_PULSE_RADIUS = 0.42;
 
 /** A touch on the lake acts on the part of the sky that is mirrored under the finger. */
 function convertToSkyY(viewportY: number, shorelineY: number): number {

@@ -1,7 +1,7 @@
 import { createProjection, type Projection, type Size } from './geometry';
 
 /** The light layer has about this many pixels on any display. A smaller view is drawn at its own resolution. */
-export const LIGHT_PIXEL_BUDGET = 480_000;
+export const LIGHT_PIXEL_BUDGET = 420_000;
 
 export interface LayerLayout {
   /** Size of the layer's canvas in points. */

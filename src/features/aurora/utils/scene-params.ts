@@ -33,8 +33,8 @@ export const DEFAULT_SCENE_PARAMS: SceneParams = {
   bands: 3,
   turbulence: 0.5,
   brightness: 0.6,
-  horizon: 0.4,
-  seed: 1,
+  horizon: 0.45,
+  seed: 714,
 };
 
 const SHUFFLE_RANGES = {
