@@ -9,8 +9,6 @@ const CHROMA_OFFSET = 0.02;
 /** Centroids that are closer than this in OKLab count as one color. */
 const MIN_COLOR_DISTANCE = 0.04;
 const LIGHTNESS_STEPS = [0.92, 0.8, 0.68, 0.56, 0.44, 0.32];
-/** How much chroma counts against lightness when colors are ordered. */
-const CHROMA_PROMINENCE = 2;
 
 function removeNearDuplicates(colors: OklabColor[]): OklabColor[] {
   return colors.filter((color, index) => {
@@ -30,10 +28,9 @@ function completeWithLightnessSteps(colors: OklabColor[]): OklabColor[] {
   return completedColors;
 }
 
-/** The aurora is brightest at index 0 and fades upwards, so light, vivid colors come first and dull ones last. */
-function sortByAltitude(colors: OklabColor[]): OklabColor[] {
-  const getProminence = (color: OklabColor): number => color.l + CHROMA_PROMINENCE * computeChroma(color);
-  return [...colors].sort((left, right) => getProminence(right) - getProminence(left));
+/** The lightest color becomes the glowing lower edge. Higher up, where the light fades, a pale color would look grey. */
+function sortByLightness(colors: OklabColor[]): OklabColor[] {
+  return [...colors].sort((left, right) => right.l - left.l);
 }
 
 /**
@@ -45,5 +42,5 @@ export function extractPalette(pixels: ArrayLike<number>): string[] | null {
   if (bins.length === 0) return null;
   const points = bins.map((bin) => ({ ...bin, weight: bin.weight * (CHROMA_OFFSET + computeChroma(bin)) ** 2 }));
   const dominantColors = removeNearDuplicates(clusterColors(points, PHOTO_COLOR_COUNT));
-  return sortByAltitude(completeWithLightnessSteps(dominantColors)).map(formatOklabHex);
+  return sortByLightness(completeWithLightnessSteps(dominantColors)).map(formatOklabHex);
 }
