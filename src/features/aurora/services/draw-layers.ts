@@ -1,9 +1,9 @@
 import { processUniforms, type SkCanvas, Skia, type SkRuntimeEffect, type Uniforms } from '@shopify/react-native-skia';
 
 import type { AuroraEffects } from './aurora-effects';
+import { MIRROR_SCALE } from '../shaders/reflection';
 import { MIN_STAR_Y } from '../shaders/stars';
 import { TERRAIN_MARGIN } from '../shaders/terrain';
-import { MIRROR_SCALE } from '../shaders/reflection';
 import { createDetailUniforms } from '../uniforms/detail-uniforms';
 import { createLightUniforms } from '../uniforms/light-uniforms';
 import type { FrameState } from '../utils/frame-state';
