@@ -13,10 +13,10 @@ const VISIBLE_DETAILS_HEIGHT = sizes.primaryButton;
 type KitDetailLayoutProps = Record<'header' | 'pictures' | 'summary' | 'details' | 'actions', ReactNode>;
 
 export function KitDetailLayout({ header, pictures, summary, details, actions }: KitDetailLayoutProps): ReactElement {
-  const { width, height, hasSidePanel } = useWindowLayout();
+  const { width, height } = useWindowLayout();
   const [viewportSize, handleLayout] = useMeasuredSize();
 
-  if (hasSidePanel && width > height) {
+  if (width > height) {
     const panel = (
       <>
         <ScrollView contentContainerClassName="gap-3" alwaysBounceVertical={false}>

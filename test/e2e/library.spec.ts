@@ -1,0 +1,37 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { expect, test } from './fixtures';
+import { openPreview } from '../../scripts/support/preview';
+
+test.use({ viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } });
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openCaptures(page: Page) {
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await page.getByRole('tab', { name: /^Captures/ }).click();
+}
+
+test('a capture survives a reload, is shared at native resolution and stays deleted', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Capture');
+  await page.getByRole('button', { name: 'Capture', exact: true, disabled: false }).waitFor();
+
+  await openPreview(page);
+  await openCaptures(page);
+  await pressButton(page, /^Open capture/);
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Share')]);
+  expect(PNG.sync.read(await readFile(await download.path()))).toMatchObject({ width: 780, height: 1688 });
+
+  await pressButton(page, 'Delete');
+  await page.getByRole('dialog', { name: 'Delete this capture?' }).getByRole('button', { name: 'Delete' }).click();
+  await page.getByText('No captures yet.').waitFor();
+  await openPreview(page);
+  await openCaptures(page);
+  await expect(page.getByText('No captures yet.')).toBeVisible();
+});
