@@ -84,6 +84,16 @@ function replaceLibraryReads(readValue: () => Promise<string | null>): Scenario 
   });
 }
 
+/** Adds marks to the performance timeline for the benchmark. Must be the last scenario, since it marks the launch. */
+const traceFileReads: Scenario = async ({ files, ...adapters }) => {
+  performance.mark('launch');
+  function readBytes(path: string): Promise<Uint8Array> {
+    performance.mark(`read ${path}`);
+    return files.readBytes(path);
+  }
+  return { ...adapters, files: { ...files, readBytes } };
+};
+
 export const LIBRARY_SCENARIOS: Record<string, Scenario> = {
   ...createSampleScenario('sample-library', writeSampleLibrary),
   ...createSampleScenario('kit-limit', writeKitsUpToLimit),
@@ -91,6 +101,7 @@ export const LIBRARY_SCENARIOS: Record<string, Scenario> = {
   ...createSampleScenario('unreadable-file', writeUnreadableItems),
   ...createSampleScenario('captures-50', async (adapters) => ({ captures: await writeCaptures(adapters, 50) })),
   ...createSampleScenario('captures-500', async (adapters) => ({ captures: await writeCaptures(adapters, 500) })),
+  'trace-reads': traceFileReads,
   'library-loading': replaceLibraryReads(() => new Promise(() => undefined)),
   'library-storage-error': replaceLibraryReads(() => Promise.reject(new Error('Simulated read failure.'))),
   'export-denied': async (adapters) => ({

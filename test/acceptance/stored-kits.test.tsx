@@ -5,6 +5,10 @@ import { getOutputPath } from '@/features/kits/utils/kit-paths';
 import { pressControl, relaunchApp, renderApp } from '../support/render-app';
 import { damagePng, launchLibrary } from '../support/stored-items';
 
+// Building the stored items awaits these yields, which fake timers would never end.
+jest.mock('@/utils/yield-to-event-loop', () => ({ yieldToEventLoop: async () => undefined }));
+jest.useFakeTimers();
+
 test('Acceptance check 8: Tamper check on share', async () => {
   const { adapters, addKit } = await launchLibrary();
   const kit = await addKit('Dusk');

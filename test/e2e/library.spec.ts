@@ -6,7 +6,7 @@ import { PNG } from 'pngjs';
 import { expect, test } from './fixtures';
 import { openPreview } from '../../scripts/support/preview';
 
-test.use({ viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } });
+test.use({ deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } });
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -34,4 +34,23 @@ test('a capture survives a reload, is shared at native resolution and stays dele
   await openPreview(page);
   await openCaptures(page);
   await expect(page.getByText('No captures yet.')).toBeVisible();
+});
+
+test('the viewer pages on a swipe and closes on a pull', async ({ page }) => {
+  async function dragPointer(from: [number, number], to: [number, number]) {
+    await page.mouse.move(...from);
+    await page.mouse.down();
+    await page.mouse.move(...to, { steps: 10 });
+    await page.mouse.up();
+  }
+
+  await openPreview(page, 'sample-library');
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await pressButton(page, /^Open Dusk/);
+  await pressButton(page, 'Inspect Phone');
+  await page.getByRole('img', { name: 'Phone wallpaper, full screen' }).hover();
+  await dragPointer([370, 400], [20, 400]);
+  await expect(page.getByRole('dialog', { name: 'Square wallpaper' })).toBeVisible();
+  await dragPointer([200, 300], [200, 600]);
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -21,6 +21,14 @@ export const TOURS: Tour[] = [
   createStateTour('error', ['library-storage-error']),
   createStateTour('limit', ['kit-limit', 'captures-50']),
   {
+    name: 'library-capture',
+    async visitStates({ page, captureState, pressControl }) {
+      await pressControl('Capture');
+      await page.getByText('Capture saved').waitFor();
+      await captureState('saved');
+    },
+  },
+  {
     name: 'library-full',
     scenarios: ['sample-library', 'export-denied'],
     async visitStates({ page, captureState, pressControl }) {

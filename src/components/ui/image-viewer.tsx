@@ -3,7 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Gallery, type SwipeDirection } from 'react-native-zoom-toolkit';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 
 import { DetailHeader } from '@/components/layout/header';
 import { colors, durations } from '@/constants/design-tokens';
@@ -18,6 +19,7 @@ import { DamagedImagePlaceholder } from './thumbnail';
 
 /** The current image and its two neighbours; each is decoded at full size. */
 const MOUNTED_IMAGE_COUNT = 3;
+const CLOSING_PULL_DISTANCE = 80;
 
 export interface ViewerImage extends Size {
   path: string;
@@ -62,7 +64,7 @@ interface ImageViewerProps {
   onClose: () => void;
 }
 
-/** A full-screen viewer: pinch or double-tap to zoom, swipe sideways to page, down to close, tap to hide the controls. */
+/** A full-screen viewer: pinch or double-tap to zoom, swipe to page, pull down to close, tap to hide the controls. */
 export function ImageViewer({
   images,
   initialIndex,
@@ -78,8 +80,9 @@ export function ImageViewer({
   const horizontalPadding = { paddingLeft: padding.left, paddingRight: padding.right };
   useBackButton(onClose);
 
-  function handleSwipe(direction: SwipeDirection): void {
-    if (direction === 'down') onClose();
+  function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
+    'worklet';
+    if (released && translateY > CLOSING_PULL_DISTANCE) scheduleOnRN(onClose);
   }
 
   return (
@@ -103,13 +106,13 @@ export function ImageViewer({
             tapOnEdgeToItem={false}
             onIndexChange={onIndexChange}
             onTap={() => setAreControlsVisible((isVisible) => !isVisible)}
-            onSwipe={handleSwipe}
+            onVerticalPull={handleVerticalPull}
           />
         </View>
         {areControlsVisible && (
           <>
             <View
-              className="absolute inset-x-0 top-0 bg-floating-fill pb-3"
+              className="absolute inset-x-0 top-0 bg-black pb-3"
               style={{ paddingTop: padding.top, ...horizontalPadding }}
             >
               <DetailHeader

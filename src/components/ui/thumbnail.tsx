@@ -3,7 +3,6 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { durations } from '@/constants/design-tokens';
 import { useAdapters } from '@/services/adapters';
 import { isDamaged, type FileStatus } from '@/services/file-status';
 
@@ -38,7 +37,6 @@ export function Thumbnail({ path, status, blurRadius }: ThumbnailProps): ReactEl
         source={{ uri: files.getUri(path) }}
         // A disk cache would keep a copy of a deleted item.
         cachePolicy="memory"
-        transition={durations.fast}
         blurRadius={blurRadius}
         onError={() => setHasFailed(true)}
         style={StyleSheet.absoluteFill}

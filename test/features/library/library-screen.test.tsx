@@ -1,14 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { FlatList, Linking } from 'react-native';
+import { Dimensions, FlatList, Linking } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 
 import { getCapturePath } from '@/features/captures/utils/capture';
 import { getOutputPath } from '@/features/kits/utils/kit-paths';
 
 import type { FakeAdapters } from '../../fakes/fake-adapters';
-import { pressAndroidBack, pressControl, relaunchApp, renderApp } from '../../support/render-app';
+import { PHONE_WINDOW, pressAndroidBack, pressControl, relaunchApp, renderApp } from '../../support/render-app';
 import { damagePng, getSharedFile, launchLibrary, listPaths } from '../../support/stored-items';
+
+// Building the stored items awaits these yields, which fake timers would never end.
+jest.mock('@/utils/yield-to-event-loop', () => ({ yieldToEventLoop: async () => undefined }));
+jest.useFakeTimers();
 
 async function openLibrary(adapters?: FakeAdapters) {
   await renderApp(adapters);
@@ -103,6 +107,14 @@ describe('kits', () => {
     await pressControl('Share');
     await screen.findByRole('button', { name: 'Share', busy: false });
     expect(getSharedFile(adapters).bytes).toEqual(contents.get(getOutputPath(kit.id, 'square')));
+  });
+
+  test('the viewer stays open through a rotation', async () => {
+    await showKit();
+    await openKitDetail();
+    await pressControl('Inspect Desktop');
+    await act(async () => Dimensions.set({ window: { ...PHONE_WINDOW, width: 844, height: 390 } }));
+    expect(screen.getByLabelText('Desktop wallpaper, full screen')).toBeOnTheScreen();
   });
 
   test('denied access to Photos saves nothing and offers Settings', async () => {

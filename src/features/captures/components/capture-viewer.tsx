@@ -49,6 +49,8 @@ export function CaptureViewer({ captures, capture, onSelect }: CaptureViewerProp
   return (
     <>
       <ImageViewer
+        // The gallery tracks an index, which would point at another capture once a new one is stored.
+        key={captures.length}
         images={captures.map((item) => ({
           ...item,
           thumbnailPath: getCaptureThumbnailPath(item.id),

@@ -1,19 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Screen } from '@/components/layout/screen';
 import { SidePanelLayout } from '@/components/layout/side-panel-layout';
 import { sizes } from '@/constants/design-tokens';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
-/** The height of `details` that shows below the summary, as a sign that the page scrolls. */
+/** The height of `details` that shows below the summary, as a sign that the page scrolls, if there is room. */
 const VISIBLE_DETAILS_HEIGHT = sizes.primaryButton;
 
-type KitDetailLayoutProps = Record<'header' | 'pictures' | 'summary' | 'details' | 'actions', ReactNode>;
+type KitDetailLayoutProps = Record<'pictures' | 'summary' | 'details' | 'actions', ReactNode>;
 
-export function KitDetailLayout({ header, pictures, summary, details, actions }: KitDetailLayoutProps): ReactElement {
-  const { width, height } = useWindowLayout();
+export function KitDetailLayout({ pictures, summary, details, actions }: KitDetailLayoutProps): ReactElement {
+  const { width, height, isNarrow } = useWindowLayout();
   const [viewportSize, handleLayout] = useMeasuredSize();
 
   if (width > height) {
@@ -27,26 +26,20 @@ export function KitDetailLayout({ header, pictures, summary, details, actions }:
       </>
     );
     return (
-      <Screen>
-        <SidePanelLayout panel={panel}>
-          {header}
-          {pictures}
-        </SidePanelLayout>
-      </Screen>
+<SidePanelLayout panel={panel}>{pictures}</SidePanelLayout>
     );
   }
 
   return (
-    <Screen>
-      {header}
+<>
       <ScrollView onLayout={handleLayout} contentContainerClassName="gap-3" alwaysBounceVertical={false}>
-        <View className="gap-3" style={{ minHeight: viewportSize ? viewportSize.height - VISIBLE_DETAILS_HEIGHT : 0 }}>
+        <View className="gap-3" style={{ minHeight: viewportSize ? viewportSize.height - (isNarrow ? 0 : VISIBLE_DETAILS_HEIGHT) : 0 }}>
           {pictures}
           {summary}
         </View>
         {details}
       </ScrollView>
       {actions}
-    </Screen>
+    </>
   );
 }

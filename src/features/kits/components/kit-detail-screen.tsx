@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { DetailHeader } from '@/components/layout/header';
+import { Screen } from '@/components/layout/screen';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { OverflowMenu } from '@/components/ui/overflow-menu';
@@ -22,9 +23,10 @@ import { KitChecksums } from './kit-checksums';
 import { KitDetailActions } from './kit-detail-actions';
 import { KitDetailLayout } from './kit-detail-layout';
 import { KitViewer } from './kit-viewer';
-import { useKitActions } from '../hooks/use-kit-actions';
+import { createKitDeletion } from '../hooks/use-kit-actions';
 import { useKitStatus } from '../hooks/use-kit-status';
 import { useStoredKits } from '../hooks/use-stored-kits';
+import { renameKit } from '../services/rename-kit';
 import { verifyKit } from '../services/verify-kit';
 import { useKitStore } from '../stores/kit-store';
 import type { Kit } from '../utils/kit';
@@ -35,7 +37,8 @@ import { getOutputPath, getOutputThumbnailPath } from '../utils/kit-paths';
 function KitHeader({ kit }: { kit: Kit }): ReactElement {
   const navigation = useNavigation();
   const { status } = useKitStatus(kit);
-  const { rename, deletion } = useKitActions(kit);
+  const adapters = useAdapters();
+  const kitStore = useKitStore();
   const date = formatDayAndTime(kit.createdAt);
 
   return (
@@ -47,16 +50,15 @@ function KitHeader({ kit }: { kit: Kit }): ReactElement {
       <OverflowMenu
         name={kit.name}
         variant="floating"
-        onRename={isDamaged(status) ? undefined : rename}
-        deletion={deletion}
+        onRename={isDamaged(status) ? undefined : (name) => renameKit(adapters, kitStore, kit.id, name)}
+        deletion={createKitDeletion(kitStore, kit)}
       />
     </DetailHeader>
   );
 }
 
-function KitPictures({ kit }: { kit: Kit }): ReactElement {
+function KitPictures({ kit, onInspect }: { kit: Kit; onInspect: (format: KitFormat) => void }): ReactElement {
   const { fileStatuses } = useKitStatus(kit);
-  const [viewedFormat, setViewedFormat] = useState<KitFormat | null>(null);
 
   if (kit.outputs.length === 0) {
     return (
@@ -66,14 +68,13 @@ function KitPictures({ kit }: { kit: Kit }): ReactElement {
     );
   }
   return (
-    <>
       <FormatMosaic
         formats={kit.outputs.map((output) => output.format)}
         renderTile={(format) => (
           <Pressable
             role="button"
             aria-label={`Inspect ${FORMAT_LABELS[format]}`}
-            onPress={() => setViewedFormat(format)}
+            onPress={() => onInspect(format)}
             className="flex-1 active:opacity-pressed"
           >
             <Thumbnail
@@ -83,8 +84,6 @@ function KitPictures({ kit }: { kit: Kit }): ReactElement {
           </Pressable>
         )}
       />
-      {viewedFormat && <KitViewer kit={kit} initialFormat={viewedFormat} onClose={() => setViewedFormat(null)} />}
-    </>
   );
 }
 
@@ -107,6 +106,25 @@ function KitSummary({ kit }: { kit: Kit }): ReactElement {
   );
 }
 
+/** The header and the viewer lie outside the layout, so that a rotation closes neither the viewer nor a sheet. */
+function KitDetail({ kit }: { kit: Kit }): ReactElement {
+  const [viewedFormat, setViewedFormat] = useState<KitFormat | null>(null);
+  const hasOutputs = kit.outputs.length > 0;
+
+  return (
+    <Screen>
+      <KitHeader kit={kit} />
+      <KitDetailLayout
+        pictures={<KitPictures kit={kit} onInspect={setViewedFormat} />}
+        summary={hasOutputs && <KitSummary kit={kit} />}
+        details={hasOutputs && <KitChecksums outputs={kit.outputs} />}
+        actions={<KitDetailActions kit={kit} />}
+      />
+      {viewedFormat && <KitViewer kit={kit} initialFormat={viewedFormat} onClose={() => setViewedFormat(null)} />}
+    </Screen>
+  );
+}
+
 /** A stored kit, opened from the Library or as the result of a build. */
 export function KitDetailScreen(): ReactElement | null {
   const { kitId } = useRoute<RouteProp<RouteParams, 'KitDetail'>>().params;
@@ -122,16 +140,5 @@ export function KitDetailScreen(): ReactElement | null {
     if (isFocused && !kit) navigation.goBack();
   }, [isFocused, kit, navigation]);
 
-  if (!kit) return null;
-  const hasOutputs = kit.outputs.length > 0;
-  return (
-    <KitDetailLayout
-      key={kit.id}
-      header={<KitHeader kit={kit} />}
-      pictures={<KitPictures kit={kit} />}
-      summary={hasOutputs && <KitSummary kit={kit} />}
-      details={hasOutputs && <KitChecksums outputs={kit.outputs} />}
-      actions={<KitDetailActions kit={kit} />}
-    />
-  );
+  return kit ? <KitDetail key={kit.id} kit={kit} /> : null;
 }

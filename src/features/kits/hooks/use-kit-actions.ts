@@ -6,7 +6,6 @@ import { useExportActions, type ExportActions } from '@/hooks/use-export-actions
 import { useAdapters } from '@/services/adapters';
 
 import { saveKitToPhotos, shareKit } from '../services/export-kit';
-import { renameKit } from '../services/rename-kit';
 import { verifyKit } from '../services/verify-kit';
 import { useKitStore, type KitStore } from '../stores/kit-store';
 import type { Kit } from '../utils/kit';
@@ -14,7 +13,6 @@ import type { KitFormat } from '../utils/kit-formats';
 
 interface KitActions {
   exportActions: ExportActions;
-  rename: (name: string) => Promise<void>;
   checkAgain: () => void;
   makeNewKit: () => void;
   deletion: Confirmation;
@@ -45,7 +43,6 @@ export function useKitActions(kit: Kit, format?: KitFormat): KitActions {
 
   return {
     exportActions,
-    rename: (name) => renameKit(adapters, kitStore, kit.id, name),
     checkAgain: checkAction.run,
     makeNewKit: () => navigation.navigate('Canvas'),
     deletion: createKitDeletion(kitStore, kit),

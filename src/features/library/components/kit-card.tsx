@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, type ReactElement } from 'react';
@@ -43,10 +44,15 @@ function KitPreviews({ kit, fileStatuses }: { kit: Kit; fileStatuses: FileStatus
   );
 }
 
-export const KitCard = memo(function KitCard({ kit }: { kit: Kit }): ReactElement {
+interface KitCardProps {
+  kit: Kit;
+  onRename: (kit: Kit) => void;
+}
+
+export const KitCard = memo(function KitCard({ kit, onRename }: KitCardProps): ReactElement {
   const navigation = useNavigation();
   const { status, fileStatuses } = useKitStatus(kit);
-  const { exportActions, rename, makeNewKit, deletion } = useKitActions(kit);
+  const { exportActions, makeNewKit, deletion } = useKitActions(kit);
   const details = formatKitDetails(kit);
   const isExporting = exportActions.isSharing || exportActions.isSaving;
   const menuActions: MenuAction[] = isDamaged(status)
@@ -54,6 +60,7 @@ export const KitCard = memo(function KitCard({ kit }: { kit: Kit }): ReactElemen
     : [
         { label: 'Share', icon: Share, onPress: exportActions.share },
         { label: 'Save to Photos', icon: Download, onPress: exportActions.saveToPhotos },
+        { label: 'Rename', icon: Pencil, onPress: () => onRename(kit) },
       ];
 
   return (
@@ -82,7 +89,6 @@ export const KitCard = memo(function KitCard({ kit }: { kit: Kit }): ReactElemen
         <OverflowMenu
           name={kit.name}
           actions={menuActions}
-          onRename={isDamaged(status) ? undefined : rename}
           deletion={deletion}
         />
       </View>

@@ -47,12 +47,12 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<RouteP
             variant="mono"
             color={kitCount >= MAX_KIT_COUNT ? 'warning' : 'textSecondary'}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            className="px-1"
+            className="max-w-[36%] text-right"
           >
             {`${kitCount} of ${MAX_KIT_COUNT} kits`}
           </Text>
         )}
-        {isWide && <View className="w-paragraph max-w-[45%]">{tabs}</View>}
+        {isWide && <View className="ml-2 w-paragraph max-w-[45%]">{tabs}</View>}
         <AboutButton />
       </TabHeader>
       {!isWide && tabs}
