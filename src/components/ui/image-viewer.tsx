@@ -19,7 +19,7 @@ import { DamagedImagePlaceholder } from './thumbnail';
 
 /** The current image and its two neighbours; each is decoded at full size. */
 const MOUNTED_IMAGE_COUNT = 3;
-const CLOSING_PULL_DISTANCE = 80;
+const CLOSING_PULL_DISTANCE = 140;
 
 export interface ViewerImage extends Size {
   path: string;
@@ -80,9 +80,10 @@ export function ImageViewer({
   const horizontalPadding = { paddingLeft: padding.left, paddingRight: padding.right };
   useBackButton(onClose);
 
-  function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
+  function handleVerticalPull({ translateY }: VerticalPullOptions): void {
     'worklet';
-    if (released && translateY > CLOSING_PULL_DISTANCE) scheduleOnRN(onClose);
+    // Waiting for the release would fail under Reduce Motion, where the gallery resets the pull in the same frame.
+    if (translateY > CLOSING_PULL_DISTANCE) scheduleOnRN(onClose);
   }
 
   return (

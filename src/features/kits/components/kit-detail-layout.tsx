@@ -25,15 +25,16 @@ export function KitDetailLayout({ pictures, summary, details, actions }: KitDeta
         {actions}
       </>
     );
-    return (
-<SidePanelLayout panel={panel}>{pictures}</SidePanelLayout>
-    );
+    return <SidePanelLayout panel={panel}>{pictures}</SidePanelLayout>;
   }
 
   return (
-<>
+    <>
       <ScrollView onLayout={handleLayout} contentContainerClassName="gap-3" alwaysBounceVertical={false}>
-        <View className="gap-3" style={{ minHeight: viewportSize ? viewportSize.height - (isNarrow ? 0 : VISIBLE_DETAILS_HEIGHT) : 0 }}>
+        <View
+          className="gap-3"
+          style={{ minHeight: viewportSize ? viewportSize.height - (isNarrow ? 0 : VISIBLE_DETAILS_HEIGHT) : 0 }}
+        >
           {pictures}
           {summary}
         </View>

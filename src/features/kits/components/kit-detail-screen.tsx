@@ -68,22 +68,22 @@ function KitPictures({ kit, onInspect }: { kit: Kit; onInspect: (format: KitForm
     );
   }
   return (
-      <FormatMosaic
-        formats={kit.outputs.map((output) => output.format)}
-        renderTile={(format) => (
-          <Pressable
-            role="button"
-            aria-label={`Inspect ${FORMAT_LABELS[format]}`}
-            onPress={() => onInspect(format)}
-            className="flex-1 active:opacity-pressed"
-          >
-            <Thumbnail
-              path={getOutputThumbnailPath(kit.id, format)}
-              status={fileStatuses[getOutputPath(kit.id, format)]}
-            />
-          </Pressable>
-        )}
-      />
+    <FormatMosaic
+      formats={kit.outputs.map((output) => output.format)}
+      renderTile={(format) => (
+        <Pressable
+          role="button"
+          aria-label={`Inspect ${FORMAT_LABELS[format]}`}
+          onPress={() => onInspect(format)}
+          className="flex-1 active:opacity-pressed"
+        >
+          <Thumbnail
+            path={getOutputThumbnailPath(kit.id, format)}
+            status={fileStatuses[getOutputPath(kit.id, format)]}
+          />
+        </Pressable>
+      )}
+    />
   );
 }
 

@@ -86,11 +86,7 @@ export const KitCard = memo(function KitCard({ kit, onRename }: KitCardProps): R
         </View>
       </Pressable>
       <View className="absolute bottom-5 right-0.5">
-        <OverflowMenu
-          name={kit.name}
-          actions={menuActions}
-          deletion={deletion}
-        />
+        <OverflowMenu name={kit.name} actions={menuActions} deletion={deletion} />
       </View>
     </Card>
   );

@@ -32,15 +32,22 @@ export function KitsTab(): ReactElement {
 
   if (kits.length === 0) return <LibraryPlaceholder tab="kits" status={status} onRetry={kitStore.load} />;
   return (
-<>
-    <LibraryGrid
-      rows={rows}
-      columnCount={columnCount}
-      gap={3 * SPACING_UNIT}
-      renderItem={(kit) => <KitCard kit={kit} onRename={setRenamedKit} />}
-      checkItem={(kitId) => verifyKit(adapters, kitStore, kitId, 'display')}
-    />
-{renamedKit && <NameSheet title="Rename" initialName={renamedKit.name} onSave={(name) => renameKit(adapters, kitStore, renamedKit.id, name)} onClose={() => setRenamedKit(null)} />}
-</>
+    <>
+      <LibraryGrid
+        rows={rows}
+        columnCount={columnCount}
+        gap={3 * SPACING_UNIT}
+        renderItem={(kit) => <KitCard kit={kit} onRename={setRenamedKit} />}
+        checkItem={(kitId) => verifyKit(adapters, kitStore, kitId, 'display')}
+      />
+      {renamedKit && (
+        <NameSheet
+          title="Rename"
+          initialName={renamedKit.name}
+          onSave={(name) => renameKit(adapters, kitStore, renamedKit.id, name)}
+          onClose={() => setRenamedKit(null)}
+        />
+      )}
+    </>
   );
 }
