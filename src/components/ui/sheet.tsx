@@ -103,8 +103,9 @@ export function Sheet({
   maxHeightFraction = 1,
   children,
 }: SheetProps): ReactElement {
-  const { width, height, padding } = useWindowLayout();
-  const hasFooter = footer !== undefined;
+  const { width, height, padding, isShort } = useWindowLayout();
+  // Above the keyboard of a rotated phone there is no room for a field and a pinned footer.
+  const isFooterPinned = footer !== undefined && !isShort;
   const [footerSize, onFooterLayout] = useMeasuredSize();
   useBackButton(onClose);
 
@@ -134,11 +135,14 @@ export function Sheet({
             style={{ marginHorizontal: Math.max((width - sizes.sheet) / 2, 0) }}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHeader}
-            footerComponent={hasFooter ? SheetFooter : undefined}
+            footerComponent={isFooterPinned ? SheetFooter : undefined}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-              <SheetSection isLast={!hasFooter}>{children}</SheetSection>
-              {hasFooter && <View style={{ height: footerSize?.height }} />}
+              <SheetSection isLast={!isFooterPinned}>
+                {children}
+                {!isFooterPinned && footer}
+              </SheetSection>
+              {isFooterPinned && <View style={{ height: footerSize?.height }} />}
             </BottomSheetScrollView>
           </BottomSheet>
         </SheetContext>
