@@ -66,8 +66,9 @@ export function AuroraView({ frame, size: { width, height } }: AuroraViewProps):
     recordPicture(pixelRatio, (canvas) => drawDetailLayer(canvas, effects, scene.get(), detail.projection)),
   );
 
+  // In a right-to-left layout, React Native would otherwise place the light layer at the right edge.
   return (
-    <View testID="aurora-view" style={{ width, height, overflow: 'hidden', pointerEvents: 'none' }}>
+    <View testID="aurora-view" style={{ width, height, direction: 'ltr', overflow: 'hidden', pointerEvents: 'none' }}>
       <Layer layout={light} picture={lightPicture} />
       <Layer layout={detail} picture={detailPicture} />
     </View>
