@@ -13,11 +13,11 @@ export function shrinkImage(image: SkImage, bounds: Size): SkImage {
   const fittedSize = fitSize(imageSize, bounds);
   const width = Math.max(Math.round(Math.min(fittedSize.width, imageSize.width)), 1);
   const height = Math.max(Math.round(Math.min(fittedSize.height, imageSize.height)), 1);
-  const source = { x: 0, y: 0, ...imageSize };
-  const destination = { x: 0, y: 0, width, height };
-  return drawRasterImage(destination, (canvas) =>
-    canvas.drawImageRectOptions(image, source, destination, FilterMode.Linear, MipmapMode.Nearest),
-  );
+  return drawRasterImage({ width, height }, (canvas) => {
+    // `drawImageRectOptions` ignores mipmaps, which makes stars and fine rays alias.
+    canvas.scale(width / imageSize.width, height / imageSize.height);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+  });
 }
 
 /** Returns a JPEG of `image` that fits `THUMBNAIL_BOUNDS`. The caller still owns `image`. */
