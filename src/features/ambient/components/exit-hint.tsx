@@ -6,7 +6,7 @@ import { STANDARD_TIMING } from '@/components/ui/motion';
 import { Text } from '@/components/ui/text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
-export const HINT_DURATION_MS = 3500;
+const HINT_DURATION_MS = 3500;
 
 /** Says what is playing and how to leave, then fades out. */
 export function ExitHint({ sequenceName }: { sequenceName?: string }): ReactElement {

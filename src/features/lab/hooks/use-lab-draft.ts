@@ -1,6 +1,11 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
-import { createRandomSceneParams, type PARAMETER_RANGES } from '@/features/aurora/utils/scene-params';
+import {
+  createRandomSceneParams,
+  sceneParamsSchema,
+  type PARAMETER_RANGES,
+} from '@/features/aurora/utils/scene-params';
 import { useCanvasSettings } from '@/features/canvas/stores/canvas-store';
 import { applyPalette, applySceneParams, type Composition } from '@/features/canvas/utils/composition';
 import type { Palette } from '@/features/palettes/utils/palette';
@@ -23,25 +28,38 @@ export interface LabDraft extends Omit<DraftState, 'base'> {
   resetDraft: () => void;
 }
 
-/** An in-memory copy of the canvas composition. It survives a tab switch, and starts again when the canvas changes. */
+/** Replaces the draft's scene parameters if the canvas's changed since `draft.base`, and likewise its palette. */
+function rebaseDraft(draft: DraftState | null, base: Composition): DraftState {
+  if (!draft) return { base, composition: base };
+  const hasSameScene = shallow(sceneParamsSchema.parse(draft.base.params), sceneParamsSchema.parse(base.params));
+  const sceneSource = hasSameScene ? draft.composition : base;
+  const paletteSource = draft.base.colors === base.colors ? draft.composition : base;
+  const params = { ...sceneSource.params, paletteId: paletteSource.params.paletteId };
+  return {
+    base,
+    composition: { params, colors: paletteSource.colors, phase: base.phase },
+    activeParameter: hasSameScene ? draft.activeParameter : undefined,
+  };
+}
+
+/** An in-memory copy of the canvas composition. It survives a tab switch, and follows changes to the canvas. */
 export function useLabDraft(): LabDraft {
   const base = useCanvasSettings().composition;
   const [state, setState] = useState<DraftState | null>(null);
+  const { composition, activeParameter } = useMemo(() => rebaseDraft(state, base), [state, base]);
 
-  function getDraft(candidate: DraftState | null): DraftState {
-    const isCurrent = candidate?.base.params === base.params && candidate.base.colors === base.colors;
-    return isCurrent ? candidate : { base, composition: base };
+  function updateDraft(change: (current: Composition) => Composition, parameterName?: ParameterName): void {
+    setState((previous) => ({
+      base,
+      composition: change(rebaseDraft(previous, base).composition),
+      activeParameter: parameterName,
+    }));
   }
 
-  function updateDraft(change: (composition: Composition) => Composition, activeParameter?: ParameterName): void {
-    setState((previous) => ({ base, composition: change(getDraft(previous).composition), activeParameter }));
-  }
-
-  const draft = getDraft(state);
   return {
-    composition: { ...draft.composition, phase: base.phase },
-    activeParameter: draft.activeParameter,
-    isChanged: draft === state,
+    composition,
+    activeParameter,
+    isChanged: !shallow(composition.params, base.params) || !shallow(composition.colors, base.colors),
     setParameter: (name, value) => updateDraft((current) => applySceneParams(current, { [name]: value }), name),
     selectPalette: (palette) => updateDraft((current) => applyPalette(current, palette)),
     shuffleParameters() {

@@ -30,6 +30,7 @@ export function MomentGrid({ moments, minCellWidth, bottomInset = 0, renderCell 
     <FlatList
       // FlatList does not support a change of `numColumns`.
       key={columnCount}
+      testID="moment-grid"
       data={moments}
       numColumns={columnCount}
       initialNumToRender={Math.ceil(height / (cellWidth / THUMBNAIL_ASPECT_RATIO))}

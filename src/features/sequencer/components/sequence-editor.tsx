@@ -43,7 +43,7 @@ export function SequenceEditor({
 
   const player = (
     <View className={hasSidePanel ? 'flex-1' : ''}>
-      <View className={`p-2 ${hasSidePanel ? 'flex-1' : 'aspect-[16/9] max-h-48 w-full'}`}>
+      <View className={`justify-end p-2 ${hasSidePanel ? 'flex-1' : 'aspect-[16/9] max-h-48 w-full'}`}>
         <AuroraPreview label="Sequence preview" frame={playback.player.frame} className="rounded-card" />
         {sequenceButton}
       </View>

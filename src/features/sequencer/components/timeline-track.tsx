@@ -30,7 +30,6 @@ export const TimelineTrack = memo(function TimelineTrack({ sequence }: { sequenc
         keyframes.map(({ id, moment, startSec, durationSec }) => (
           <View
             key={id}
-            testID="timeline-bar"
             className="absolute inset-y-0"
             style={{ left: `${(100 * startSec) / totalSec}%`, width: `${(100 * durationSec) / totalSec}%` }}
           >

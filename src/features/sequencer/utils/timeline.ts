@@ -60,6 +60,8 @@ export function interpolateKeyframes(timeline: Timeline, scenes: ScenesByMomentI
   const scene = scenes[segment.momentId];
   const nextScene = scenes[nextSegment.momentId];
   if (!scene || !nextScene) throw new Error(`scenes lacks Moment ${segment.momentId} or ${nextSegment.momentId}.`);
+  // The renderer redraws its detail layer only for a new scene object.
+  if (scene === nextScene) return scene;
   return blendScenes(scene, nextScene, computeSmoothStep(segment.startSec, segment.endSec, timeSec));
 }
 
