@@ -73,7 +73,9 @@ export function createFileCollection<Item extends { id: string }>(
     }
 
     const knownIds = new Set([...deletedIds, ...collection.state.getState().records.map((record) => record.id)]);
-    const orphanIds = entries.map(parseItemId).filter((id): id is string => isItemId(id) && !knownIds.has(id));
+    const orphanIds = entries
+      .map(parseItemId)
+      .filter((id): id is string => id !== null && !knownIds.has(id) && isItemId(id));
     const restoredRecords = await Promise.all(orphanIds.map(restoreRecord));
     if (restoredRecords.length > 0) await collection.update((records) => [...records, ...restoredRecords]);
   }
@@ -134,6 +136,6 @@ export function createFileCollection<Item extends { id: string }>(
   };
 }
 
-function isItemId(text: string | null): text is string {
+function isItemId(text: string): boolean {
   return itemIdSchema.safeParse(text).success;
 }

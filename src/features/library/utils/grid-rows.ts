@@ -1,5 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
-
 export interface GridRow<Item> {
   /** The ISO date to show above the row, if it starts a day. */
   headingDate?: string;
@@ -18,17 +16,18 @@ export function createDatedGridRows<Item extends { createdAt: string }>(
   columnCount: number,
 ): GridRow<Item>[] {
   const rows: GridRow<Item>[] = [];
-  let previousItem: Item | undefined;
+  let previousDay = '';
   for (const item of items) {
+    const day = new Date(item.createdAt).toDateString();
     const lastRow = rows.at(-1);
-    if (!lastRow || !previousItem || !isSameDay(previousItem.createdAt, item.createdAt)) {
+    if (!lastRow || day !== previousDay) {
       rows.push({ headingDate: item.createdAt, items: [item] });
     } else if (lastRow.items.length === columnCount) {
       rows.push({ items: [item] });
     } else {
       lastRow.items.push(item);
     }
-    previousItem = item;
+    previousDay = day;
   }
   return rows;
 }
