@@ -17,8 +17,8 @@ export function DamageNotice({ status, onCheckAgain }: DamageNoticeProps): React
     <Notice
       tone="danger"
       icon={ImageOff}
-      message={`${UNREADABLE_LABEL} this. It stays here until you delete it.`}
-      action={{ label: 'Check again', onPress: onCheckAgain }}
+      message={`${UNREADABLE_LABEL}. Kept until you delete it.`}
+      action={{ label: 'Retry', onPress: onCheckAgain }}
     />
   );
 }

@@ -113,7 +113,7 @@ export function ImageViewer({
         {areControlsVisible && (
           <>
             <View
-              className="absolute inset-x-0 top-0 bg-black pb-3"
+              className="absolute inset-x-0 top-0 bg-black/85 pb-3"
               style={{ paddingTop: padding.top, ...horizontalPadding }}
             >
               <DetailHeader
