@@ -8,6 +8,8 @@ import type { ColorDraft, ColorDraftAction } from '../utils/color-draft';
 
 const THUMB_SIZE = 28;
 const PANEL_HEIGHT = 104;
+/** In a tablet's sheet, and beside the fields on a rotated phone. */
+const TALL_PANEL_HEIGHT = 136;
 
 interface ColorPickerPanelProps {
   target: ColorDraft['pickerTarget'];
@@ -21,7 +23,7 @@ export const ColorPickerPanel = memo(function ColorPickerPanel({
 }: ColorPickerPanelProps): ReactElement {
   const pickerRef = useRef<ColorPickerRef>(null);
   const [initialColor] = useState(target.color);
-  const { isTablet } = useWindowLayout();
+  const { hasSidePanel } = useWindowLayout();
 
   useEffect(() => pickerRef.current?.setColor(target.color), [target]);
 
@@ -38,7 +40,7 @@ export const ColorPickerPanel = memo(function ColorPickerPanel({
     >
       <Panel1
         accessibilityLabel="Saturation and brightness"
-        style={{ height: isTablet ? 1.5 * PANEL_HEIGHT : PANEL_HEIGHT, borderRadius: radii.field }}
+        style={{ height: hasSidePanel ? TALL_PANEL_HEIGHT : PANEL_HEIGHT, borderRadius: radii.field }}
       />
       <HueSlider accessibilityLabel="Hue" style={{ borderRadius: radii.field }} />
     </ColorPicker>

@@ -1,72 +1,45 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Trash from 'lucide-react-native/icons/trash';
 import { useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { TextField } from '@/components/ui/text-field';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { ColorPickerPanel } from './color-picker-panel';
 import { ColorStopRow } from './color-stop-row';
 import { PaletteFormSheet, type PaletteFormProps } from './palette-form-sheet';
-import { createColorDraft, reduceColorDraft } from '../utils/color-draft';
-import { areColorsEqual, MIN_COLOR_COUNT } from '../utils/palette';
-import { parseHexColor } from '../utils/parse-hex-color';
+import { SelectedColorRow } from './selected-color-row';
+import { createColorDraft, isHexTextValid, reduceColorDraft } from '../utils/color-draft';
+import { areColorsEqual } from '../utils/palette';
 
 interface PaletteEditorSheetProps extends PaletteFormProps {
   title: string;
   initialColors: string[];
 }
 
+/** The text fields come before the picker, so that they stay in view when the keyboard shortens the sheet. */
 export function PaletteEditorSheet({ initialColors, ...formProps }: PaletteEditorSheetProps): ReactElement {
   const [draft, dispatch] = useReducer(reduceColorDraft, initialColors, createColorDraft);
-  const { colors, selectedIndex, hexText } = draft;
-  const isHexInvalid = parseHexColor(hexText) === null;
+  const { isShort } = useWindowLayout();
+  const isHexInvalid = !isHexTextValid(draft);
 
   return (
     <PaletteFormSheet
       {...formProps}
-      colors={colors}
-      hasEditedColors={isHexInvalid || !areColorsEqual(colors, initialColors)}
+      colors={draft.colors}
+      hasEditedColors={isHexInvalid || !areColorsEqual(draft.colors, initialColors)}
       hasInvalidInput={isHexInvalid}
     >
-      <ColorStopRow draft={draft} dispatch={dispatch} />
-      <ColorPickerPanel target={draft.pickerTarget} dispatch={dispatch} />
-      <View className="flex-row flex-wrap justify-end">
-        <View className="min-w-32 flex-1 pr-1">
-          <TextField
-            label="Hex"
-            value={hexText}
-            onChangeText={(text) => dispatch({ type: 'typeHex', text })}
-            errorMessage={isHexInvalid ? 'Use 3 or 6 of 0–9 and A–F.' : null}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            selectTextOnFocus
-          />
+      {(nameField) => (
+        <View className={`gap-3 ${isShort ? 'flex-row' : 'flex-col'}`}>
+          <View className={`gap-3 ${isShort ? 'flex-1' : 'flex-none'}`}>
+            {nameField}
+            <ColorStopRow draft={draft} dispatch={dispatch} />
+            <SelectedColorRow draft={draft} dispatch={dispatch} />
+          </View>
+          <View className={isShort ? 'w-48' : 'w-full'}>
+            <ColorPickerPanel target={draft.pickerTarget} dispatch={dispatch} />
+          </View>
         </View>
-        <IconButton
-          label="Move colour left"
-          icon={ArrowLeft}
-          variant="plain"
-          isDisabled={selectedIndex === 0}
-          onPress={() => dispatch({ type: 'move', offset: -1 })}
-        />
-        <IconButton
-          label="Move colour right"
-          icon={ArrowRight}
-          variant="plain"
-          isDisabled={selectedIndex === colors.length - 1}
-          onPress={() => dispatch({ type: 'move', offset: 1 })}
-        />
-        <IconButton
-          label="Remove colour"
-          icon={Trash}
-          variant="plain"
-          isDisabled={colors.length === MIN_COLOR_COUNT}
-          onPress={() => dispatch({ type: 'remove' })}
-        />
-      </View>
+      )}
     </PaletteFormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -19,7 +19,7 @@ export interface PaletteFormProps {
   onClose: () => void;
 }
 
-interface PaletteFormSheetProps extends PaletteFormProps, PropsWithChildren {
+interface PaletteFormSheetProps extends PaletteFormProps {
   title: string;
   /** Shown on the aurora while the sheet is open. */
   colors: string[];
@@ -28,9 +28,11 @@ interface PaletteFormSheetProps extends PaletteFormProps, PropsWithChildren {
   hasInvalidInput?: boolean;
   /** Shown beside Save. */
   secondaryAction?: ReactNode;
+  /** Lays out the content, including `nameField`. */
+  children: (nameField: ReactElement) => ReactNode;
 }
 
-/** Previews, names and saves the `colors` that `children` produce, and asks before it discards changes. */
+/** Previews, names and saves `colors`, and asks before it discards changes. */
 export function PaletteFormSheet({
   title,
   initialName,
@@ -45,7 +47,7 @@ export function PaletteFormSheet({
 }: PaletteFormSheetProps): ReactElement {
   const [name, setName] = useState(initialName);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const maxHeightFraction = useSheetHeightFraction(0.7);
+  const maxHeightFraction = useSheetHeightFraction(0.76);
   const hasChanges = hasEditedColors || name !== initialName;
   const saveAction = useAsyncAction(async () => {
     await onSave({ name, colors });
@@ -80,13 +82,12 @@ export function PaletteFormSheet({
           </View>
         }
       >
-        {children}
-        <NameField value={name} onChangeText={setName} />
+        {children(<NameField value={name} onChangeText={setName} />)}
       </Sheet>
       {isConfirmingDiscard && (
         <ConfirmSheet
           title="Discard your changes?"
-          message="What you changed here hasn't been saved."
+          message="They haven't been saved yet."
           confirmLabel="Discard"
           onConfirm={onClose}
           onClose={() => setIsConfirmingDiscard(false)}

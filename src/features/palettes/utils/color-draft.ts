@@ -33,6 +33,10 @@ export function createColorDraft(colors: string[], selectedIndex = 0): ColorDraf
   return { colors, selectedIndex, hexText: color.toUpperCase(), pickerTarget: { color } };
 }
 
+export function isHexTextValid({ hexText }: ColorDraft): boolean {
+  return parseHexColor(hexText) !== null;
+}
+
 function createAdjacentColor(color: string): string {
   const { h = 0, s = 0, v = 0 } = convertToHsv(color) ?? {};
   const [saturation, value] = [Math.max(s, MIN_ADDED_INTENSITY), Math.max(v, MIN_ADDED_INTENSITY)];
