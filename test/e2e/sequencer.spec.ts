@@ -76,6 +76,11 @@ test('dragging the playhead moves the time in proportion', async ({ page }) => {
   await expect(timeline).toHaveAttribute('aria-valuetext', '0:20 of 0:40, Late fire');
 });
 
+test('a missing thumbnail is rendered and shown', async ({ page }) => {
+  await openSequencer(page, 'sample-sequence');
+  await expect(getKeyframeRows(page).last().locator('img')).toHaveJSProperty('naturalWidth', 180);
+});
+
 test('scrolling a long sequence mounts its later rows', async ({ page }) => {
   await openSequencer(page, '500-moments');
   await expect(async () => {

@@ -17,6 +17,7 @@ export const TOURS: Tour[] = [
       await captureState('picker');
       await pressControl('Add 2 keyframes');
       await pressControl(/^Duration of keyframe 2/);
+      await captureState('duration');
       await page.getByRole('textbox', { name: 'Seconds' }).fill('300');
       await captureState('duration-error');
       await pressControl('30 seconds');

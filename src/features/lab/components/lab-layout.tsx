@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { AuroraPreview } from '@/features/aurora/components/aurora-preview';
 import type { FrameState } from '@/features/aurora/utils/frame-state';
+import { useHasPreviewSidePanel } from '@/hooks/use-has-preview-side-panel';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 const PREVIEW_LABEL = 'Lab preview';
@@ -22,7 +23,7 @@ interface LabLayoutProps {
 }
 
 function StackedLabLayout({ frame, toolbar, sliders, actions }: LabLayoutProps): ReactElement {
-  const { padding, tabBarInset } = useWindowLayout();
+  const { padding, tabBarInset, isTablet } = useWindowLayout();
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: tabBarInset }}>
       <View className="flex-1 gap-3">
@@ -33,7 +34,7 @@ function StackedLabLayout({ frame, toolbar, sliders, actions }: LabLayoutProps):
           <AuroraPreview label={PREVIEW_LABEL} frame={frame} className="rounded-b-sheet" />
           {toolbar}
         </View>
-        <Card className="mx-3 max-h-[60%] pt-1">
+        <Card className={`max-h-[66%] pt-1 ${isTablet ? 'w-sheet self-center' : 'mx-3'}`}>
           {sliders}
           <View className="px-3 pb-3 pt-1">{actions}</View>
         </Card>
@@ -48,11 +49,11 @@ function SidePanelLabLayout({ frame, toolbar, sliders, actions }: LabLayoutProps
     <>
       <Card className={`shrink ${isTablet ? 'py-2' : ''}`}>{sliders}</Card>
       {isTablet && (
-        <Text variant="caption" color="textSecondary" className="flex-1 px-4">
-          This is a draft. The canvas stays as it is until you tap Apply.
+        <Text variant="caption" color="textSecondary" className="px-4">
+          The canvas stays as it is until you tap Apply.
         </Text>
       )}
-      {actions}
+      <View className="mt-auto">{actions}</View>
     </>
   );
   return (
@@ -70,5 +71,5 @@ function SidePanelLabLayout({ frame, toolbar, sliders, actions }: LabLayoutProps
 
 /** No control lies over the lower part of the preview, so the horizon is visible in every window. */
 export function LabLayout(props: LabLayoutProps): ReactElement {
-  return useWindowLayout().hasSidePanel ? <SidePanelLabLayout {...props} /> : <StackedLabLayout {...props} />;
+  return useHasPreviewSidePanel() ? <SidePanelLabLayout {...props} /> : <StackedLabLayout {...props} />;
 }

@@ -32,9 +32,27 @@ export function DurationSheet({ keyframe, onSave, onClose }: DurationSheetProps)
 
   return (
     <Sheet title="Duration" onClose={onClose} isDismissible={text === initialText}>
-      <Text variant="detail" color="textSecondary">
-        {`How long “${keyframe.moment.name}” takes to become the next keyframe.`}
-      </Text>
+      {/* The field and its action come first, where the keyboard cannot cover them in any window. */}
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 pt-0.5">
+          <TextField
+            label="Seconds"
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={() => saveAction.run(durationSec)}
+            errorMessage={errorMessage}
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </View>
+        <Button
+          label="Save"
+          className="min-w-20"
+          isDisabled={durationSec === null}
+          isBusy={saveAction.isPending}
+          onPress={() => saveAction.run(durationSec)}
+        />
+      </View>
       <View className="flex-row gap-2">
         {PRESETS_SEC.map((presetSec) => (
           <Pressable
@@ -49,22 +67,9 @@ export function DurationSheet({ keyframe, onSave, onClose }: DurationSheetProps)
           </Pressable>
         ))}
       </View>
-      <TextField
-        label="Seconds"
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => saveAction.run(durationSec)}
-        errorMessage={errorMessage}
-        suffix={`${MIN_DURATION_SEC}–${MAX_DURATION_SEC}`}
-        inputMode="decimal"
-        selectTextOnFocus
-      />
-      <Button
-        label="Save"
-        isDisabled={durationSec === null}
-        isBusy={saveAction.isPending}
-        onPress={() => saveAction.run(durationSec)}
-      />
+      <Text variant="detail" color="textSecondary">
+        {`How long “${keyframe.moment.name}” takes to become the next keyframe, from ${MIN_DURATION_SEC} to ${MAX_DURATION_SEC} seconds.`}
+      </Text>
     </Sheet>
   );
 }

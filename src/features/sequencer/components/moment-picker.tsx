@@ -24,6 +24,8 @@ import { KEYFRAME_LIMIT_MESSAGE, MAX_KEYFRAME_COUNT } from '../utils/sequence';
 
 const TITLE = 'Choose Moments';
 const MIN_CELL_WIDTH = { phone: 90, tablet: 140 };
+/** On a phone, a keyframe added after this many rows is out of view and needs a confirmation. */
+const VISIBLE_ROW_COUNT = 3;
 
 interface MomentOptionProps {
   moment: Moment;
@@ -80,8 +82,7 @@ export function MomentPicker({ keyframeCount, onClose }: MomentPickerProps): Rea
   const addAction = useAsyncAction(async () => {
     await sequenceStore.appendKeyframes(selectedIds);
     onClose();
-    // The end of a long list is out of view.
-    if (keyframeCount > 0) showConfirmation(`Added ${selectionText} at the end`);
+    if (keyframeCount >= VISIBLE_ROW_COUNT) showConfirmation(`Added ${selectionText} at the end`);
   }, "Couldn't add the keyframes. Try again.");
 
   function toggleMoment(id: string): void {

@@ -6,6 +6,7 @@ import { SidePanelLayout } from '@/components/layout/side-panel-layout';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { AuroraPreview } from '@/features/aurora/components/aurora-preview';
+import { useHasPreviewSidePanel } from '@/hooks/use-has-preview-side-panel';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { KeyframeList } from './keyframe-list';
@@ -18,6 +19,8 @@ import { KEYFRAME_LIMIT_MESSAGE, MAX_KEYFRAME_COUNT } from '../utils/sequence';
 
 /** In a lower window, measured in points at a font scale of 1, a pinned player would leave no room for the rows. */
 const MIN_PINNED_PLAYER_WINDOW_HEIGHT = 720;
+/** Of the window height, for a preview above the rows. */
+const PREVIEW_HEIGHT_FRACTION = { phone: 0.22, tablet: 0.38 };
 
 interface SequenceEditorProps {
   sequence: PlayableSequence;
@@ -35,15 +38,17 @@ export function SequenceEditor({
   sequenceButton,
   onAddKeyframe,
 }: SequenceEditorProps): ReactElement {
-  const { hasSidePanel } = useWindowLayout();
+  const { isShort, isTablet } = useWindowLayout();
+  const hasSidePanel = useHasPreviewSidePanel();
   const { height, fontScale } = useWindowDimensions();
   const playback = usePlayback(sequence, isPreviewVisible);
   const actions = useKeyframeActions(sequence);
   const isPlayerPinned = hasSidePanel || height / fontScale >= MIN_PINNED_PLAYER_WINDOW_HEIGHT;
+  const previewHeight = height * (isTablet ? PREVIEW_HEIGHT_FRACTION.tablet : PREVIEW_HEIGHT_FRACTION.phone);
 
   const player = (
     <View className={hasSidePanel ? 'flex-1' : ''}>
-      <View className={`justify-end p-2 ${hasSidePanel ? 'flex-1' : 'aspect-[16/9] max-h-48 w-full'}`}>
+      <View className="justify-end p-2" style={hasSidePanel ? { flex: 1 } : { height: previewHeight }}>
         <AuroraPreview label="Sequence preview" frame={playback.player.frame} className="rounded-card" />
         {sequenceButton}
       </View>
@@ -67,16 +72,20 @@ export function SequenceEditor({
     </>
   );
 
-  return hasSidePanel ? (
-    <SidePanelLayout panel={panel}>
-      {header}
-      {player}
-    </SidePanelLayout>
-  ) : (
+  return (
     <>
-      {header}
-      {isPlayerPinned && player}
-      {panel}
+      {!isShort && header}
+      {hasSidePanel ? (
+        <SidePanelLayout panel={panel}>
+          {isShort && header}
+          {player}
+        </SidePanelLayout>
+      ) : (
+        <>
+          {isPlayerPinned && player}
+          {panel}
+        </>
+      )}
     </>
   );
 }
