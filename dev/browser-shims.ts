@@ -1,12 +1,15 @@
 import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
-/** Supplies the React Native behaviour that react-native-web lacks. */
+/** Supplies the React Native behaviour that react-native-web and Skia's web build lack. */
 export function installBrowserShims(): void {
   // `BottomSheetTextInput` calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
   // react-native-web always reports a screen reader, which would keep the canvas controls from fading.
   AccessibilityInfo.isScreenReaderEnabled = async () => false;
+
+  // Skia's web view tags its canvas as Display P3 despite `colorSpace="srgb"`, which oversaturates the live picture.
+  Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', { set: () => undefined });
 
   // Escape acts as Android's back button.
   const backListeners: (() => unknown)[] = [];

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/services/adapters';
 
+import { APP_SCENARIOS } from './app-scenarios';
 import { KIT_BUILD_SCENARIOS } from './kit-build-scenarios';
 import { LIBRARY_SCENARIOS } from './library-scenarios';
 import { MOMENT_SCENARIOS } from './moment-scenarios';
@@ -7,6 +8,7 @@ import { PALETTE_SCENARIOS } from './palette-scenarios';
 import type { Scenario } from './scenario';
 
 const SCENARIOS: Record<string, Scenario> = {
+  ...APP_SCENARIOS,
   ...KIT_BUILD_SCENARIOS,
   ...LIBRARY_SCENARIOS,
   ...MOMENT_SCENARIOS,

@@ -20,6 +20,7 @@ const { values: options, positionals: tourNamePrefixes } = parseArgs({
   allowPositionals: true,
   options: {
     window: { type: 'string', multiple: true, default: Object.keys(WINDOW_PROFILES) },
+    scenario: { type: 'string', multiple: true, default: [] },
     scale: { type: 'string', default: '1' },
   },
 });
@@ -57,7 +58,7 @@ async function runTour(browser: Browser, tour: Tour, windowName: string): Promis
   }
 
   try {
-    await openPreview(page, ...(tour.scenarios ?? []));
+    await openPreview(page, ...(tour.scenarios ?? []), ...options.scenario);
     await tour.visitStates({
       page,
       captureState,
@@ -69,10 +70,10 @@ async function runTour(browser: Browser, tour: Tour, windowName: string): Promis
   } finally {
     await page.close();
   }
-  return problems;
+  return problems.filter((problem) => !tour.expectedProblem?.test(problem));
 }
 
-/** Usage: `npm run capture:screenshots -- [TOUR_NAME_PREFIX…] [--window NAME]… [--scale NUMBER]` */
+/** Usage: `npm run capture:screenshots -- [TOUR_NAME_PREFIX…] [--window NAME]… [--scenario NAME]… [--scale NUMBER]` */
 async function captureScreenshots(): Promise<void> {
   const stopServer = await startPreviewServer();
   const browser = await chromium.launch(getChromiumLaunchOptions());

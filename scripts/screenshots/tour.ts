@@ -15,5 +15,7 @@ export interface Tour {
   scenarios?: string[];
   /** The canvas starts paused, through Reduce Motion, unless this is true. */
   hasMotion?: boolean;
+  /** Matches the console errors that the tour provokes on purpose. */
+  expectedProblem?: RegExp;
   visitStates(context: TourContext): Promise<void>;
 }
