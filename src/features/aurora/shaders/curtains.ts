@@ -74,7 +74,8 @@ float computeProximity(float offset) {
 float computeHalo(float value, float width, float activityWave) {
   float band = floor(value + 0.5);
   float offset = (value - band) / width;
-  return 0.12 * getBandActivity(band, activityWave) * computeProximity(value - band) / (1.0 + 0.12 * offset * offset);
+  float falloff = computeProximity(value - band) / (1.0 + 0.12 * offset * offset);
+  return 0.12 * getBandActivity(band, activityWave) * falloff;
 }
 
 // Two ray patterns alternate along the bands, so that overlapping curtains do not share their rays.
@@ -99,7 +100,8 @@ Emission integrateColumn(ColumnField field, float elevation, float baseWidth, fl
     float middleValue = 0.5 * (upperValue + lowerValue);
     float band = floor(middleValue + 0.5);
     float knotAltitude = elevation - knot;
-    float2 kernel = integrateKernel(upperValue - band, lowerValue - upperValue, baseWidth * (1.0 + 1.5 * knotAltitude));
+    float width = baseWidth * (1.0 + 1.5 * knotAltitude);
+    float2 kernel = integrateKernel(upperValue - band, lowerValue - upperValue, width);
 
     float aboveKnot = (1.0 - kernel.y) * stepLength;
     float altitude = knotAltitude - aboveKnot;
@@ -135,8 +137,9 @@ Emission computeEmission(RayPoint point, float blur, float excitation) {
   float softness = 1.0 + 0.7 * min(abs(point.elevation + 0.2), 1.0) + 0.25 * drift.y;
   float width = min((thickness * softness + blur) * bandDensity, 0.2);
   float2 firstRay = createRay(firstNoise);
-  Emission emission = integrateColumn(createColumnField(point.column, drift), elevation, width, firstRay, createRay(secondNoise));
-  addLight(emission, 0.022 * excitation * excitation * firstRay.y * firstRay.y, GLOW_RAMP_POSITION);
+  ColumnField field = createColumnField(point.column, drift);
+  Emission emission = integrateColumn(field, elevation, width, firstRay, createRay(secondNoise));
+  addLight(emission, 0.05 * excitation * excitation * firstRay.y * firstRay.y, GLOW_RAMP_POSITION);
   return emission;
 }
 `;

@@ -41,7 +41,8 @@ float2 mirrorPoint(float2 point, float depth) {
 Profiles sampleSkylines(float x, float reliefHeight) {
   float4 frequency = float4(rangeFrequency, 2.7 * rangeFrequency, 13.0, 7.0);
   float4 offset = float4(1.0, float3(40.0, 80.0, 120.0) + 2.0 * terrainPhase.wxy);
-  return sampleProfiles((x - summitX + reliefHeight * float4(1.2, 1.6, 0.0, 0.0)) * frequency + offset, terrainPhase.xyzx);
+  float4 shiftedX = x - summitX + reliefHeight * float4(1.2, 1.6, 0.0, 0.0);
+  return sampleProfiles(shiftedX * frequency + offset, terrainPhase.xyzx);
 }
 
 float getCoverage(float y, float summit, float blur) {
