@@ -8,7 +8,7 @@ import { DEFAULT_SCENE_PARAMS, type SceneParams } from '@/features/aurora/utils/
 
 export const BOREAL = ['#7dffb0', '#19e6a0', '#1aa6c4', '#7a4dff', '#e04fb8'];
 export const EMBER = ['#fff0a8', '#ffb03d', '#ff6238', '#d92a5a', '#7a2a9a'];
-export const PHONE_SIZE = { width: 18, height: 40 };
+export const PHONE_SIZE = { width: 14, height: 30 };
 
 export type Pixel = [red: number, green: number, blue: number];
 
