@@ -21,6 +21,18 @@ export const TOURS: Tour[] = [
   createStateTour('error', ['library-storage-error']),
   createStateTour('limit', ['kit-limit', 'captures-50']),
   {
+    name: 'library-delete-from-edit',
+    scenarios: ['kit-limit'],
+    async visitStates({ captureState, pressControl }) {
+      await pressControl('Frame Kits');
+      await pressControl('Continue');
+      await pressControl('Choose a kit');
+      await captureState('list');
+      await pressControl('Delete Northbound');
+      await captureState('confirmation');
+    },
+  },
+  {
     name: 'library-capture',
     async visitStates({ page, captureState, pressControl }) {
       await pressControl('Capture');

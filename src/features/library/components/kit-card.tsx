@@ -74,8 +74,8 @@ export const KitCard = memo(function KitCard({ kit, onRename }: KitCardProps): R
         <KitPreviews kit={kit} fileStatuses={fileStatuses} />
         {status === 'changed' && <Notice tone="warning" message={FILES_CHANGED_MESSAGE} />}
         <View className="gap-0.5 pl-1.5 pr-10">
-          <View className="flex-row items-center gap-3">
-            <Text variant="heading" numberOfLines={1} className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="heading" numberOfLines={1} className="shrink">
               {kit.name}
             </Text>
             <StatusLabel status={isExporting ? 'checking' : getDisplayedStatus(status)} />
