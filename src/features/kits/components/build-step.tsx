@@ -1,18 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { DetailHeader } from '@/components/layout/header';
-import { SidePanelLayout } from '@/components/layout/side-panel-layout';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { STANDARD_TIMING } from '@/components/ui/motion';
 import { colors } from '@/constants/design-tokens';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { FormatMosaic } from './format-mosaic';
 import { FormatTable, type FormatStatus } from './format-table';
+import { KitDetailLayout } from './kit-detail-layout';
 import { CroppedImage } from './source-image';
 import type { ActiveBuild } from '../hooks/use-kit-build';
 import type { KitEditor } from '../hooks/use-kit-editor';
@@ -51,60 +50,41 @@ interface BuildStepProps {
 }
 
 export function BuildStep({ editor, build, onCancel }: BuildStepProps): ReactElement {
-  const { width, height } = useWindowLayout();
   const { name, formats } = editor.draft;
   const { progress, isCancelling, completedFraction } = build;
   const formatNumber = progress ? formats.indexOf(progress.format) + 1 : 1;
+  const rows = formats.map((format) => ({ format, ...FORMAT_SIZES[format], status: getBuildStatus(format, progress) }));
 
-  const header = (
-    <DetailHeader
-      leading={<IconButton label="Cancel build" icon={X} isDisabled={isCancelling} onPress={onCancel} />}
-      title={name.trim()}
-      subtitle="Building your kit"
-    />
-  );
-  const mosaic = (
-    <FormatMosaic
-      formats={formats}
-      renderTile={(format, size) => (
-        <BuildTile status={getBuildStatus(format, progress)}>
-          <CroppedImage editor={editor} format={format} size={size} />
-        </BuildTile>
-      )}
-    />
-  );
-  const isMosaicBesideTable = width > height;
-  const details = (
+  return (
     <>
-      <ScrollView contentContainerClassName="grow gap-3" alwaysBounceVertical={false}>
-        {!isMosaicBesideTable && mosaic}
-        <FormatTable
-          rows={formats.map((format) => ({
-            format,
-            ...FORMAT_SIZES[format],
-            status: getBuildStatus(format, progress),
-          }))}
-        />
-      </ScrollView>
-      <Button
-        label={isCancelling ? 'Cancelling…' : `Building ${formatNumber} of ${formats.length}`}
-        variant="secondary"
-        isBusy
-        background={<ProgressFill fraction={completedFraction} />}
-        onPress={onCancel}
+      <DetailHeader
+        leading={<IconButton label="Cancel build" icon={X} isDisabled={isCancelling} onPress={onCancel} />}
+        title={name.trim()}
+        subtitle="Building your kit"
       />
-    </>
-  );
-
-  return isMosaicBesideTable ? (
-    <SidePanelLayout panel={details}>
-      {header}
-      {mosaic}
-    </SidePanelLayout>
-  ) : (
-    <>
-      {header}
-      {details}
+      <KitDetailLayout
+        pictures={
+          <FormatMosaic
+            formats={formats}
+            renderTile={(format, size) => (
+              <BuildTile status={getBuildStatus(format, progress)}>
+                <CroppedImage editor={editor} format={format} size={size} />
+              </BuildTile>
+            )}
+          />
+        }
+        summary={<FormatTable rows={rows} />}
+        details={null}
+        actions={
+          <Button
+            label={isCancelling ? 'Cancelling…' : `Building ${formatNumber} of ${formats.length}`}
+            variant="secondary"
+            isBusy
+            background={<ProgressFill fraction={completedFraction} />}
+            onPress={onCancel}
+          />
+        }
+      />
     </>
   );
 }

@@ -4,9 +4,8 @@ import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatDimensions } from '@/utils/format';
 import { fitSize, type Size } from '@/utils/geometry';
 
 import { FittedBox } from './fitted-box';
@@ -16,7 +15,7 @@ import { useCropGesture } from '../hooks/use-crop-gesture';
 import type { KitEditor } from '../hooks/use-kit-editor';
 import { FORMAT_LABELS, FORMAT_SIZES, KIT_FORMATS } from '../utils/kit-formats';
 
-/** The share of the window's shorter side that the previews of the other formats are tall. */
+/** The height of the other formats' previews, as a share of the window's shorter side. */
 const THUMBNAIL_HEIGHT_FRACTION = 0.2;
 
 function DraggablePreview({ editor, size }: { editor: KitEditor; size: Size }): ReactElement {
@@ -39,7 +38,7 @@ function DraggablePreview({ editor, size }: { editor: KitEditor; size: Size }): 
   );
 }
 
-/** Shows what the shared crop does to the formats that are not selected, and names the selected one. */
+/** Shows what the shared crop does to the formats that are not selected. */
 function OtherFormatPreviews({ editor }: { editor: KitEditor }): ReactElement {
   const { width, height } = useWindowLayout();
   const { previewFormat } = editor.draft;
@@ -57,8 +56,13 @@ function OtherFormatPreviews({ editor }: { editor: KitEditor }): ReactElement {
           <View className="overflow-hidden rounded-field bg-surface">
             <CroppedImage editor={editor} format={format} size={fitSize(FORMAT_SIZES[format], bounds)} />
           </View>
-          <Text variant="mono" color="textSecondary" numberOfLines={1} allowFontScaling={false} className="text-center">
-            {formatDimensions(FORMAT_SIZES[format])}
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="text-center"
+          >
+            {FORMAT_LABELS[format]}
           </Text>
         </Pressable>
       ))}
