@@ -13,12 +13,15 @@ import { yieldToEventLoop } from '@/utils/yield-to-event-loop';
 import { useEditSession } from './edit-session-provider';
 import { createEditSession } from '../services/edit-session';
 
+/** In a narrower window, the canvas's round buttons leave room for the label only. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 375;
+
 /** Freezes the frame that is on screen at the press and opens Frame Kits with it. */
 export function FrameKitsButton({ getFrame }: { getFrame: () => FrameState }): ReactElement {
   const navigation = useNavigation();
   const { setSession } = useEditSession();
   const pixelSize = useNativePixelSize();
-  const { isNarrow } = useWindowLayout();
+  const hasRoomForIcon = useWindowLayout().width >= MIN_WINDOW_WIDTH_FOR_ICON;
 
   const opening = useAsyncAction(async () => {
     const frame = getFrame();
@@ -28,12 +31,11 @@ export function FrameKitsButton({ getFrame }: { getFrame: () => FrameState }): R
     navigation.navigate('FrameKits');
   }, "Couldn't freeze this frame. Try again.");
 
-  // A narrow window has room for the label only.
   return (
     <Button
       label="Frame Kits"
-      icon={isNarrow ? undefined : Layers}
-      isBusy={opening.isPending && !isNarrow}
+      icon={hasRoomForIcon ? Layers : undefined}
+      isBusy={opening.isPending && hasRoomForIcon}
       onPress={opening.run}
     />
   );
