@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -13,15 +13,25 @@ import { deleteMomentAndKeyframes } from '../services/delete-moment';
 import { useMomentStore } from '../stores/moment-store';
 import type { Moment } from '../utils/moment';
 
-function getDeletionMessage(keyframeCount: number): string {
+/** `keyframeCount` is null while the sequences are not loaded. */
+function getDeletionMessage(keyframeCount: number | null): string {
+  if (keyframeCount === null) return "Any keyframes that use it will be removed too. This can't be undone.";
   if (keyframeCount === 0) return "This can't be undone.";
   return `Your sequences use it in ${formatCount(keyframeCount, 'keyframe')}, which will be removed too. This can't be undone.`;
 }
 
-export function MomentCard({ moment, onPress }: { moment: Moment; onPress: () => void }): ReactElement {
+interface MomentCardProps {
+  moment: Moment;
+  onPress: (moment: Moment) => void;
+}
+
+// Memoized, because a FlatList with columns renders every mounted row again whenever scrolling adds one.
+export const MomentCard = memo(function MomentCard({ moment, onPress }: MomentCardProps): ReactElement {
   const momentStore = useMomentStore();
   const sequenceStore = useSequenceStore();
-  const keyframeCount = useStore(sequenceStore.state, ({ records }) => countMomentKeyframes(records, moment.id));
+  const keyframeCount = useStore(sequenceStore.state, ({ status, records }) =>
+    status === 'ready' ? countMomentKeyframes(records, moment.id) : null,
+  );
   const dateText = formatDayAndTime(moment.createdAt);
 
   return (
@@ -30,7 +40,7 @@ export function MomentCard({ moment, onPress }: { moment: Moment; onPress: () =>
         role="button"
         aria-label={`${moment.name}, ${dateText}`}
         accessibilityHint="Restores it to the canvas"
-        onPress={onPress}
+        onPress={() => onPress(moment)}
         className="active:opacity-pressed"
       >
         <MomentThumbnail moment={moment} className="w-full rounded-card" />
@@ -56,4 +66,4 @@ export function MomentCard({ moment, onPress }: { moment: Moment; onPress: () =>
       </View>
     </View>
   );
-}
+});

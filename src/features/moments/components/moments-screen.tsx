@@ -13,6 +13,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { MomentCard } from './moment-card';
 import { MomentGrid } from './moment-grid';
 import { useMomentStore } from '../stores/moment-store';
+import type { Moment } from '../utils/moment';
 
 const MIN_CELL_WIDTH = 160;
 /** A whole cell has to fit between the header and the tab bar. */
@@ -24,6 +25,7 @@ export function MomentsScreen(): ReactElement {
   const { status, records: moments } = useStore(momentStore.state);
   const { isShort, tabBarInset } = useWindowLayout();
   const showOnCanvas = useShowOnCanvas();
+  const restoreMoment = (moment: Moment): void => showOnCanvas(moment, `Restored “${moment.name}”`);
   const hasMoments = moments.length > 0;
 
   return (
@@ -50,9 +52,7 @@ export function MomentsScreen(): ReactElement {
           moments={moments}
           minCellWidth={isShort ? SHORT_WINDOW_MIN_CELL_WIDTH : MIN_CELL_WIDTH}
           bottomInset={tabBarInset}
-          renderCell={(moment) => (
-            <MomentCard moment={moment} onPress={() => showOnCanvas(moment, `Restored “${moment.name}”`)} />
-          )}
+          renderCell={(moment) => <MomentCard moment={moment} onPress={restoreMoment} />}
         />
       )}
     </Screen>
