@@ -35,7 +35,7 @@ export interface FileCollection<Item> extends Collection<Item> {
   runExclusively<Result>(id: string, task: (item: Item) => Promise<Result>): Promise<Result>;
   /** Publishes a check's result, and stores `checkedItem` if it differs from its record. Never rejects. */
   saveCheckResult(checkedItem: Item, fileStatuses: FileStatuses): Promise<void>;
-  /** Deletes the record and its files. A rejection leaves both in place. */
+  /** Deletes the record and its files. After a rejection the record remains, possibly without its files. */
   remove(id: string): Promise<void>;
 }
 
@@ -57,8 +57,31 @@ export function createFileCollection<Item extends { id: string }>(
     return collection.update((records) => records.filter((record) => record.id !== id));
   }
 
-  async function deleteFiles(id: string): Promise<void> {
-    for (const path of [...getItemPaths(id), getTombstonePath(id)]) await files.delete(path);
+  async function deleteItemFiles(id: string): Promise<void> {
+    for (const path of getItemPaths(id)) await files.delete(path);
+  }
+
+  async function deleteFilesAndTombstone(id: string): Promise<void> {
+    await deleteItemFiles(id);
+    await files.delete(getTombstonePath(id));
+  }
+
+  /** On a full disk nothing can be written until space is freed, so a failure deletes the files and tries again. */
+  async function commitDeletion(id: string): Promise<void> {
+    try {
+      // While the tombstone exists, recovery completes the deletion instead of restoring the remaining files.
+      await files.write(getTombstonePath(id), new Uint8Array());
+      await deleteRecord(id);
+    } catch (error) {
+      logHandledError(error);
+      await deleteItemFiles(id);
+      await deleteRecord(id);
+    }
+  }
+
+  async function deleteItem(id: string): Promise<void> {
+    await commitDeletion(id);
+    await deleteFilesAndTombstone(id).catch(logHandledError);
   }
 
   async function reconcileWithDirectory(): Promise<void> {
@@ -67,10 +90,7 @@ export function createFileCollection<Item extends { id: string }>(
       .filter((entry) => !entry.isDirectory && entry.name.endsWith(TOMBSTONE_EXTENSION))
       .map((entry) => entry.name.slice(0, -TOMBSTONE_EXTENSION.length))
       .filter(isItemId);
-    for (const id of deletedIds) {
-      await deleteRecord(id);
-      await deleteFiles(id).catch(logHandledError);
-    }
+    for (const id of deletedIds) await deleteItem(id);
 
     const knownIds = new Set([...deletedIds, ...collection.state.getState().records.map((record) => record.id)]);
     const orphanIds = entries
@@ -121,18 +141,7 @@ export function createFileCollection<Item extends { id: string }>(
         .update((records) => records.map((record) => (record.id === id ? checkedItem : record)))
         .catch(logHandledError);
     },
-    remove: (id) =>
-      runExclusively(id, async () => {
-        try {
-          // While the tombstone exists, recovery completes the deletion instead of restoring the remaining files.
-          await files.write(getTombstonePath(id), new Uint8Array());
-          await deleteRecord(id);
-        } catch (error) {
-          await files.delete(getTombstonePath(id)).catch(logHandledError);
-          throw error;
-        }
-        await deleteFiles(id).catch(logHandledError);
-      }),
+    remove: (id) => runExclusively(id, () => deleteItem(id)),
   };
 }
 

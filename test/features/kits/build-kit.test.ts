@@ -157,3 +157,12 @@ describe('cancellation', () => {
     await expectNothingSaved(runBuild({ source: WIDE_SOURCE, signal: controller.signal }), /aborted/);
   });
 });
+
+test('a build whose cleanup failed does not hold its name against the retry', async () => {
+  const { faults } = library.adapters;
+  faults.failCalls(({ operation, target }) => operation === 'files.delete' || target.endsWith('square.png'));
+  await expect(runBuild()).rejects.toThrow('Injected failure');
+  faults.clearFailures();
+  await runBuild();
+  expect(library.getKits().map(({ name, status }) => [name, status])).toEqual([['Dusk', 'verified']]);
+});

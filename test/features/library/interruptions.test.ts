@@ -118,6 +118,16 @@ describe.each(OPERATIONS)('$name', ({ run, changes }) => {
   });
 });
 
+test('a kit can be deleted on a disk that refuses writes until files are deleted', async () => {
+  const { adapters, contents, kitStore, getKits } = await launchLibrary(copyAdapters(initialAdapters));
+  const fileCount = contents.size;
+  adapters.faults.failCalls(({ operation }) => /write|set/.test(operation) && contents.size >= fileCount);
+  await kitStore.remove(getKits()[1].id);
+  const relaunchedLibrary = await launchLibrary(adapters);
+  expect(getSummary(relaunchedLibrary).kitNames).toEqual(['Dawn']);
+  await expectConsistency(relaunchedLibrary);
+});
+
 test.each(['failure', 'kill'] as const)(
   'recovery completes at the launch after a %s at any of its calls',
   async (type) => {

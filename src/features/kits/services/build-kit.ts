@@ -1,9 +1,7 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 
 import type { Adapters } from '@/services/adapters';
-import type { Collection } from '@/services/collection';
 import { verifyWrittenPng } from '@/services/png-verification';
-import { TEMP_DIRECTORY } from '@/services/temp-directory';
 import { encodeThumbnail } from '@/services/thumbnails';
 import { createId } from '@/utils/create-id';
 import { logHandledError, UserFacingError } from '@/utils/errors';
@@ -12,13 +10,15 @@ import { createUniqueName } from '@/utils/names';
 import { waitForForeground } from '@/utils/wait-for-foreground';
 import { yieldToEventLoop } from '@/utils/yield-to-event-loop';
 
+import { removeUnfinishedKits } from './kit-recovery';
 import { getSourceSize, renderOutputImage, type KitSource } from './kit-source';
+import type { KitStore } from '../stores/kit-store';
 import { computeCropWindow, type Crop } from '../utils/crop';
 import type { Kit, KitOutput } from '../utils/kit';
 import { FORMAT_SIZES, KIT_FORMATS, type KitFormat } from '../utils/kit-formats';
 import { isKitLimitReached, KIT_LIMIT_MESSAGE } from '../utils/kit-limit';
 import {
-  getKitDirectory,
+  getStagingDirectory,
   getManifestPath,
   getOutputFileName,
   getOutputPath,
@@ -29,7 +29,7 @@ import { encodeManifest } from '../utils/manifest';
 export const NO_FORMAT_MESSAGE = 'Choose at least one format.';
 
 export interface BuildDependencies extends Pick<Adapters, 'files' | 'hasher'> {
-  kitStore: Collection<Kit>;
+  kitStore: KitStore;
 }
 
 export interface BuildRequest {
@@ -50,10 +50,6 @@ export interface BuildProgress {
   step: 'rendering' | 'checking';
 }
 
-function getStagingDirectory(kitId: string): string {
-  return `${TEMP_DIRECTORY}/${kitId}`;
-}
-
 function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('The build was aborted through request.signal.');
 }
@@ -65,7 +61,7 @@ async function yieldToCancellation(signal: AbortSignal | undefined): Promise<voi
 }
 
 /** The record precedes every file, so that the next launch can remove what an interrupted build left. */
-async function storeBuildingRecord(kitStore: Collection<Kit>, { name, source, crop }: BuildRequest): Promise<Kit> {
+async function storeBuildingRecord(kitStore: KitStore, { name, source, crop }: BuildRequest): Promise<Kit> {
   const id = createId();
   const sourceSize = getSourceSize(source);
   const kit: Kit = {
@@ -133,10 +129,19 @@ async function buildOutput(
   return { format, ...size, path, bytes, sha256, upscaled, scale };
 }
 
-/** The record goes last: while any file may remain, it tells the next launch to finish the removal. */
-async function removePartialKit({ files, kitStore }: BuildDependencies, kitId: string): Promise<void> {
-  await Promise.all([files.delete(getStagingDirectory(kitId)), files.delete(getKitDirectory(kitId))]);
-  await kitStore.update((kits) => kits.filter(({ id }) => id !== kitId));
+async function buildOutputsAndManifest(dependencies: BuildDependencies, request: BuildRequest): Promise<Kit> {
+  const { files, kitStore } = dependencies;
+  const buildingKit = await storeBuildingRecord(kitStore, request);
+  const outputs: KitOutput[] = [];
+  for (const format of KIT_FORMATS.filter((candidate) => request.formats.includes(candidate))) {
+    outputs.push(await buildOutput(dependencies, request, buildingKit, format));
+  }
+  const kit: Kit = { ...buildingKit, outputs, status: 'verified' };
+  await files.write(kit.manifestPath, encodeManifest(kit));
+  await files.delete(getStagingDirectory(kit.id));
+  await yieldToCancellation(request.signal);
+  await kitStore.update((kits) => kits.map((record) => (record.id === kit.id ? kit : record)));
+  return kit;
 }
 
 /**
@@ -145,24 +150,19 @@ async function removePartialKit({ files, kitStore }: BuildDependencies, kitId: s
  */
 export async function buildKit(dependencies: BuildDependencies, request: BuildRequest): Promise<Kit> {
   const { files, kitStore } = dependencies;
-  const formats = KIT_FORMATS.filter((format) => request.formats.includes(format));
-  if (formats.length === 0) throw new UserFacingError(NO_FORMAT_MESSAGE);
-  // Launch recovery removes every `building` kit, so it has to finish before this one exists.
-  await kitStore.load();
-  throwIfAborted(request.signal);
-  const buildingKit = await storeBuildingRecord(kitStore, request);
+  if (request.formats.length === 0) throw new UserFacingError(NO_FORMAT_MESSAGE);
 
-  try {
-    const outputs: KitOutput[] = [];
-    for (const format of formats) outputs.push(await buildOutput(dependencies, request, buildingKit, format));
-    const kit: Kit = { ...buildingKit, outputs, status: 'verified' };
-    await files.write(kit.manifestPath, encodeManifest(kit));
-    await files.delete(getStagingDirectory(kit.id));
-    await yieldToCancellation(request.signal);
-    await kitStore.update((kits) => kits.map((record) => (record.id === kit.id ? kit : record)));
-    return kit;
-  } catch (error) {
-    await removePartialKit(dependencies, buildingKit.id).catch(logHandledError);
-    throw error;
-  }
+  return kitStore.enqueueBuild(async () => {
+    // Launch recovery removes every `building` kit, so it has to finish before this one exists.
+    await kitStore.load();
+    // An earlier build whose cleanup failed must not hold a name or count towards the limit.
+    await removeUnfinishedKits(files, kitStore);
+    throwIfAborted(request.signal);
+    try {
+      return await buildOutputsAndManifest(dependencies, request);
+    } catch (error) {
+      await removeUnfinishedKits(files, kitStore).catch(logHandledError);
+      throw error;
+    }
+  });
 }

@@ -4,7 +4,13 @@ import { getModificationDate } from '@/services/file-inspection';
 import { logHandledError } from '@/utils/errors';
 
 import type { Kit } from '../utils/kit';
-import { getKitDirectory, getManifestPath, getManifestPaths, getUnusedManifestPath } from '../utils/kit-paths';
+import {
+  getKitDirectory,
+  getManifestPath,
+  getManifestPaths,
+  getStagingDirectory,
+  getUnusedManifestPath,
+} from '../utils/kit-paths';
 import { createKitFromManifest, parseManifest } from '../utils/manifest';
 
 const RECOVERED_KIT_NAME = 'Recovered kit';
@@ -45,15 +51,17 @@ async function deleteUnusedManifest(files: Files, kit: Kit): Promise<void> {
   if (hasManifest) await files.delete(getUnusedManifestPath(kit));
 }
 
+/** Removes the files and record of every `building` kit. No build may be running. */
+export async function removeUnfinishedKits(files: Files, collection: Collection<Kit>): Promise<void> {
+  for (const kit of collection.state.getState().records.filter(({ status }) => status === 'building')) {
+    await Promise.all([files.delete(getStagingDirectory(kit.id)), files.delete(getKitDirectory(kit.id))]);
+    // The record goes last: without it, the next launch would restore the partial directory.
+    await collection.update((kits) => kits.filter(({ id }) => id !== kit.id));
+  }
+}
+
 /** Removes what an interrupted build or rename left behind. */
 export async function cleanUpInterruptedKits(files: Files, collection: Collection<Kit>): Promise<void> {
-  for (const kit of collection.state.getState().records) {
-    if (kit.status === 'building') {
-      // The record goes last: without it, the next launch would restore the partial directory.
-      await files.delete(getKitDirectory(kit.id));
-      await collection.update((kits) => kits.filter(({ id }) => id !== kit.id));
-    } else {
-      await deleteUnusedManifest(files, kit).catch(logHandledError);
-    }
-  }
+  await removeUnfinishedKits(files, collection);
+  for (const kit of collection.state.getState().records) await deleteUnusedManifest(files, kit).catch(logHandledError);
 }

@@ -1,3 +1,5 @@
+import { TEMP_DIRECTORY } from '@/services/temp-directory';
+
 import type { Kit } from './kit';
 import type { KitFormat } from './kit-formats';
 
@@ -8,6 +10,11 @@ export const MANIFEST_FILE_NAME = 'manifest.json';
 /** Directories are named by id, so a kit's name never reaches a stored path. */
 export function getKitDirectory(kitId: string): string {
   return `${KITS_DIRECTORY}/${kitId}`;
+}
+
+/** Holds a build's outputs until they are verified. */
+export function getStagingDirectory(kitId: string): string {
+  return `${TEMP_DIRECTORY}/${kitId}`;
 }
 
 export function getOutputFileName(format: KitFormat): string {
