@@ -17,8 +17,14 @@ const { ios, android, web: _web, ...commonOptions } = RecordingPresets.LOW_QUALI
 /** Unlike `useAudioRecorder`, the constructor takes the platform's options at the top level. */
 const RECORDER_OPTIONS = { ...commonOptions, ...(Platform.OS === 'ios' ? ios : android), isMeteringEnabled: true };
 
-/** Keeps the user's music playing. An audio stream needs no file, but on iOS it cannot mix with other apps. */
-const MIXING_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' } as const;
+/**
+ * Keeps the user's music playing on iOS, where an audio stream, which would need no file, cannot mix with other apps.
+ * Android's recorder needs no mode, and setting one there switches the speakerphone on.
+ */
+async function setRecordingMode(allowsRecording: boolean): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+}
 
 let activeRecorder: AudioRecorder | null = null;
 
@@ -38,7 +44,7 @@ export const deviceMicrophone: Microphone = {
   requestPermission: requestRecordingPermissionsAsync,
   async start() {
     await discardRecorder();
-    await setAudioModeAsync({ ...MIXING_MODE, allowsRecording: true });
+    await setRecordingMode(true);
     // eslint-disable-next-line import/namespace -- the rule cannot see the members of a native module
     activeRecorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS);
     await activeRecorder.prepareToRecordAsync();
@@ -48,7 +54,7 @@ export const deviceMicrophone: Microphone = {
     try {
       await discardRecorder();
     } finally {
-      await setAudioModeAsync({ ...MIXING_MODE, allowsRecording: false });
+      await setRecordingMode(false);
     }
   },
   readDecibels: () => (activeRecorder?.isRecording ? activeRecorder.getStatus().metering : undefined),

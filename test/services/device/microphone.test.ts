@@ -61,12 +61,13 @@ test('passes metering and the options of this platform at the top level', async 
   expect(mockRecorders[0].options).toMatchObject({ isMeteringEnabled: true, outputFormat });
 });
 
-test('mixes with other audio while it records and after it stops', async () => {
+test('sets a mixing audio mode around a recording on iOS, and no mode on Android', async () => {
   const mixingMode = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' };
+  const iosCalls = [true, false].map((allowsRecording) => [{ ...mixingMode, allowsRecording }]);
+  jest.mocked(setAudioModeAsync).mockClear();
   await deviceMicrophone.start();
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ ...mixingMode, allowsRecording: true });
   await deviceMicrophone.stop();
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ ...mixingMode, allowsRecording: false });
+  expect(jest.mocked(setAudioModeAsync).mock.calls).toEqual(Platform.OS === 'ios' ? iosCalls : []);
 });
 
 test('stop deletes the recording', async () => {

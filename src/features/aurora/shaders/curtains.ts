@@ -101,15 +101,15 @@ Emission integrateColumn(ColumnField field, float elevation, float baseWidth, fl
     float band = floor(middleValue + 0.5);
     float knotAltitude = elevation - knot;
     float width = baseWidth * (1.0 + 1.5 * knotAltitude);
-    float2 kernel = integrateKernel(upperValue - band, lowerValue - upperValue, width);
+    float2 kernelIntegral = integrateKernel(upperValue - band, lowerValue - upperValue, width);
 
-    float aboveKnot = (1.0 - kernel.y) * stepLength;
+    float aboveKnot = (1.0 - kernelIntegral.y) * stepLength;
     float altitude = knotAltitude - aboveKnot;
     float2 modulation = mix(lowerWaves.zw, upperWaves.zw, aboveKnot * (1.0 / STEP_SIZE));
     float2 ray = meanRay + raySpread * clamp(1.6 * modulation.y, -1.0, 1.0);
     float weight = getBandActivity(band, modulation.x) * stepLength;
     float fade = saturate(1.6 * (MAX_ALTITUDE - altitude));
-    float intensity = kernel.x * bandDensity * weight * computeProfile(altitude, ray, fade);
+    float intensity = kernelIntegral.x * bandDensity * weight * computeProfile(altitude, ray, fade);
     addLight(emission, intensity, min(colorRate * altitude * (0.75 + 0.62 * ray.x), 1.0));
     emission.scatteredLight += computeProximity(middleValue - band) * weight * fade * fade * fade;
 
