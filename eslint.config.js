@@ -12,6 +12,14 @@ const WEB_PLATFORM_CHECK = {
   selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
   message: 'Browser-specific code belongs in dev/.',
 };
+const ROLE_WITHOUT_IOS_TRAIT = {
+  selector: "JSXAttribute[name.name='role'][value.value=/^(tab|slider)$/]",
+  message: 'This role has no iOS trait. Use TAB_ROLE or createAdjustableProps from src/utils/accessibility.ts.',
+};
+const LIVE_REGION = {
+  selector: "JSXAttribute[name.name='aria-live']",
+  message: 'iOS has no live regions. Use useAnnouncement.',
+};
 
 module.exports = defineConfig([
   { ignores: ['android/', 'ios/', 'dist/', 'output/', '.expo/'] },
@@ -62,7 +70,7 @@ module.exports = defineConfig([
           allowTypeImports: true,
         },
       ],
-      'no-restricted-syntax': ['error', LITERAL_COLOR, WEB_PLATFORM_CHECK],
+      'no-restricted-syntax': ['error', LITERAL_COLOR, WEB_PLATFORM_CHECK, ROLE_WITHOUT_IOS_TRAIT, LIVE_REGION],
     },
   },
   {

@@ -35,6 +35,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),

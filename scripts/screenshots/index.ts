@@ -4,12 +4,12 @@ import { parseArgs } from 'node:util';
 
 import { chromium, type Browser } from '@playwright/test';
 
-import { getChromiumLaunchOptions } from '../support/chromium';
-import { collectPageProblems } from '../support/page-problems';
-import { openPreview, startPreviewServer } from '../support/preview';
 import { auditControls } from './audit-controls';
 import type { Tour } from './tour';
 import { WINDOW_PROFILES } from './windows';
+import { getChromiumLaunchOptions } from '../support/chromium';
+import { collectPageProblems } from '../support/page-problems';
+import { openPreview, startPreviewServer } from '../support/preview';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
 const TOURS_DIRECTORY = path.join(__dirname, 'tours');

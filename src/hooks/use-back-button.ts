@@ -1,16 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** While `isEnabled`, Android's back button calls `onBack` instead of navigating. The latest subscriber wins. */
-export function useBackButton(onBack: () => void, isEnabled = true): void {
+/** While mounted, Android's back button calls `onBack` instead of navigating. The latest subscriber wins. */
+export function useBackButton(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, []);
 }

@@ -6,6 +6,7 @@ import { breakpoints, sizes, SPACING_UNIT } from '@/constants/design-tokens';
 export interface WindowLayout {
   width: number;
   height: number;
+  isLandscape: boolean;
   /** Decided by window size, so a rotated phone and a narrow Split View pane are not tablets. */
   isTablet: boolean;
   /** The window is too narrow for labels beside icons at their usual spacing. */
@@ -27,7 +28,8 @@ export function useWindowLayout(): WindowLayout {
   const insets = useSafeAreaInsets();
   const isTablet = width >= breakpoints.tabletWidth && height >= breakpoints.tabletHeight;
   const isNarrow = width < breakpoints.narrowWidth;
-  const isShort = width > height && height < breakpoints.tabletHeight;
+  const isLandscape = width > height;
+  const isShort = isLandscape && height < breakpoints.tabletHeight;
   const phoneMargin = isNarrow ? sizes.narrowPhoneMargin : sizes.phoneMargin;
   const margin = isTablet ? sizes.tabletMargin : phoneMargin;
   const padding = {
@@ -38,5 +40,15 @@ export function useWindowLayout(): WindowLayout {
   };
   const tabBarInset = padding.bottom + (isShort ? sizes.touchTarget : sizes.tabBar) + EDGE_GAP;
 
-  return { width, height, isTablet, isNarrow, isShort, hasSidePanel: isTablet || isShort, padding, tabBarInset };
+  return {
+    width,
+    height,
+    isLandscape,
+    isTablet,
+    isNarrow,
+    isShort,
+    hasSidePanel: isTablet || isShort,
+    padding,
+    tabBarInset,
+  };
 }

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ControlsVisibilityProvider } from '@/components/ui/controls-visibility';
 import { OverlayHost } from '@/components/ui/overlay';
+import { hideContextualToast } from '@/components/ui/toast';
 import { colors } from '@/constants/design-tokens';
 import type { RouteParams } from '@/constants/routes';
 import { AmbientScreen } from '@/features/ambient/components/ambient-screen';
@@ -15,7 +16,9 @@ import { LibraryScreen } from '@/features/library/components/library-screen';
 import { MomentsScreen } from '@/features/moments/components/moments-screen';
 import { SequencerScreen } from '@/features/sequencer/components/sequencer-screen';
 
+import { pruneHistory } from './prune-history';
 import { TabBar } from './tab-bar';
+import { hasTabButton } from './tabs';
 
 const Tabs = createBottomTabNavigator<RouteParams>();
 
@@ -30,6 +33,12 @@ export function Navigator({ children }: PropsWithChildren): ReactElement {
           <Tabs.Navigator
             backBehavior="history"
             screenOptions={{ headerShown: false }}
+            screenListeners={({ navigation, route }) => ({
+              focus() {
+                navigation.dispatch(pruneHistory);
+                if (!hasTabButton(route.name)) hideContextualToast();
+              },
+            })}
             tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
           >
             <Tabs.Screen name="Canvas" component={CanvasScreen} />

@@ -1,32 +1,20 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Film from 'lucide-react-native/icons/film';
-import Images from 'lucide-react-native/icons/images';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { FloatingSurface } from '@/components/ui/floating-surface';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { RouteParams } from '@/constants/routes';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { TAB_ROLE } from '@/utils/accessibility';
 
-const TABS: { routeName: keyof RouteParams; icon: LucideIcon }[] = [
-  { routeName: 'Canvas', icon: Sparkles },
-  { routeName: 'Lab', icon: SlidersHorizontal },
-  { routeName: 'Moments', icon: Bookmark },
-  { routeName: 'Sequencer', icon: Film },
-  { routeName: 'Library', icon: Images },
-];
+import { hasTabButton, TABS } from './tabs';
 
 /** A capsule that floats over the screen. Routes without a tab button hide it. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const { padding, isNarrow, isShort } = useWindowLayout();
   const currentRouteName = state.routes[state.index]?.name;
-  if (!TABS.some((tab) => tab.routeName === currentRouteName)) return null;
+  if (!hasTabButton(currentRouteName)) return null;
 
   return (
     <View
@@ -41,10 +29,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
             return (
               <Pressable
                 key={routeName}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={routeName}
                 aria-selected={isSelected}
-                onPress={() => navigation.navigate(routeName)}
+                onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
                 className={`shrink grow py-1 active:opacity-pressed ${isNarrow ? 'min-w-touch-target' : 'min-w-14'}`}
               >
                 <View

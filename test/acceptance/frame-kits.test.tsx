@@ -3,7 +3,6 @@ import { createHash } from 'node:crypto';
 import { ImageFormat } from '@shopify/react-native-skia';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { AuroraView } from '@/features/aurora/components/aurora-view';
 import * as frameRenderer from '@/features/aurora/services/render-frame-image';
 import type { FrameState } from '@/features/aurora/utils/frame-state';
 import { renderOutputImage } from '@/features/kits/services/kit-source';
@@ -12,16 +11,14 @@ import { FORMAT_SIZES, KIT_FORMATS } from '@/features/kits/utils/kit-formats';
 
 import type { FakeAdapters } from '../fakes/fake-adapters';
 import {
-  advanceTime,
   buildAndReadKit,
   getBuildButton,
   getPreviewOffset,
   getStoredKits,
-  moveSlider,
   openEdit,
   shrinkFormatSizes,
 } from '../support/kit-flow';
-import { pressControl, renderApp } from '../support/render-app';
+import { advanceTime, getFrame, moveSlider, pressControl, renderApp } from '../support/render-app';
 import { launchLibrary, listPaths } from '../support/stored-items';
 import { createCoordinateImage, decodePng, locateSourceRegion, matchRegion } from '../support/test-images';
 
@@ -30,10 +27,6 @@ const CAPTURE_SIZE = { width: 39, height: 84 };
 const TABLET_WINDOW = { width: 900, height: 1200, scale: 0.05, fontScale: 1 };
 
 jest.useFakeTimers();
-
-function getCanvasFrame(): FrameState {
-  return screen.UNSAFE_getAllByType(AuroraView)[0].props.frame.get();
-}
 
 function encodePhoneOutput(frame: FrameState) {
   const image = frameRenderer.renderFrameImage(frame, CAPTURE_SIZE);
@@ -104,7 +97,7 @@ describe('with small outputs', () => {
   test('Acceptance check 3: Frozen source', async () => {
     const adapters = await renderApp();
     await advanceTime(1000);
-    const capturedFrame = getCanvasFrame();
+    const capturedFrame = getFrame();
     await pressControl('Frame Kits');
     await pressControl('Continue');
     await advanceTime(30_000);
@@ -114,7 +107,7 @@ describe('with small outputs', () => {
 
     expect(capturedFrame.phase).toBeGreaterThan(0);
     expect(decodePng(pngs.phone).data).toEqual(decodePng(encodePhoneOutput(capturedFrame)).data);
-    expect(decodePng(pngs.phone).data).not.toEqual(decodePng(encodePhoneOutput(getCanvasFrame())).data);
+    expect(decodePng(pngs.phone).data).not.toEqual(decodePng(encodePhoneOutput(getFrame())).data);
   });
 
   test('Acceptance check 4: Shared crop', async () => {

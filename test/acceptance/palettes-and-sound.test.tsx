@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createColorRamp } from '@/features/aurora/utils/color-ramp';
 
 import { createPng, type RgbaColor } from '../../scripts/support/sample-photo';
-import { getSettledColorRamp, getStoredPalettes, pickPhoto, typeText } from '../support/palette-controls';
-import { pressControl, renderApp } from '../support/render-app';
+import { getSettledColorRamp, getStoredPalettes, pickPhoto } from '../support/palette-controls';
+import { pressControl, renderApp, typeText } from '../support/render-app';
 
 const STRIPE_COLORS: RgbaColor[] = [
   [0x1f, 0x4f, 0x73, 255],

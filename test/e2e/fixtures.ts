@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { collectPageProblems } from '../../scripts/support/page-problems';
 
@@ -12,3 +12,7 @@ export const test = baseTest.extend({
 });
 
 export { expect };
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}

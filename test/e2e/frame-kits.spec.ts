@@ -5,14 +5,10 @@ import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { PNG } from 'pngjs';
 
-import { expect, test } from './fixtures';
+import { expect, test, pressButton } from './fixtures';
 import { openPreview } from '../../scripts/support/preview';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openEdit(page: Page) {
   await openPreview(page);

@@ -3,14 +3,10 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { expect, test } from './fixtures';
+import { expect, test, pressButton } from './fixtures';
 import { openPreview } from '../../scripts/support/preview';
 
 test.use({ deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openCaptures(page: Page) {
   await page.getByRole('tab', { name: 'Library' }).click();

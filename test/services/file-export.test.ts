@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import fc from 'fast-check';
+import { assert, constantFrom, property, string } from 'fast-check';
 
 import { createFileName } from '@/services/file-export';
 
@@ -17,10 +17,10 @@ test.each([
 });
 
 test('any name gives one path segment of at most 255 bytes that survives a file URI', () => {
-  const units = fc.constantFrom('binary' as const, 'binary-ascii' as const, 'grapheme-composite' as const);
-  const names = units.chain((unit) => fc.string({ unit, maxLength: 40, size: 'max' }));
-  fc.assert(
-    fc.property(names, (name) => {
+  const units = constantFrom('binary' as const, 'binary-ascii' as const, 'grapheme-composite' as const);
+  const names = units.chain((unit) => string({ unit, maxLength: 40, size: 'max' }));
+  assert(
+    property(names, (name) => {
       const fileName = createFileName({ baseName: `${name} desktop`, type: 'png' });
       const uri = Paths.join('file:///documents/', `temp/${fileName}`);
       // Android parses the URI with java.net.URI, which rejects any other character.

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { kitSchema } from '@/features/kits/utils/kit';
 import { FORMAT_SIZES, KIT_FORMATS } from '@/features/kits/utils/kit-formats';
 
-import { pressControl } from './render-app';
+import { advanceTime, getStoredRecords, pressControl } from './render-app';
 import type { FakeAdapters } from '../fakes/fake-adapters';
 
 const SMALL_FORMAT_SIZES = {
@@ -19,10 +19,6 @@ export function shrinkFormatSizes() {
   afterEach(() => void Object.assign(FORMAT_SIZES, fullSizes));
 }
 
-export function advanceTime(milliseconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
 /** Goes from the canvas to Edit, and gives the preview the layout that Jest does not compute. */
 export async function openEdit() {
   await pressControl('Frame Kits');
@@ -30,12 +26,8 @@ export async function openEdit() {
   fireEvent(screen.getByTestId('fitted-box'), 'layout', { nativeEvent: { layout: { width: 360, height: 360 } } });
 }
 
-export async function moveSlider(label: string, value: number) {
-  await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value));
-}
-
-export function getStoredKits({ storage }: FakeAdapters) {
-  return kitSchema.array().parse(JSON.parse(storage.values.get('polarglow.kits.0') ?? '{"records":[]}').records);
+export function getStoredKits(adapters: FakeAdapters) {
+  return kitSchema.array().parse(getStoredRecords(adapters, 'kits'));
 }
 
 export function getBuildButton() {

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { AuroraView } from '@/features/aurora/components/aurora-view';
 import { createScene } from '@/features/aurora/utils/scene';
 import type { Composition } from '@/features/canvas/utils/composition';
 import { createMomentStore } from '@/features/moments/stores/moment-store';
@@ -10,7 +9,7 @@ import type { Sequence } from '@/features/sequencer/utils/sequence';
 
 import { renderApp } from './render-app';
 import { createSampleMoments } from '../../dev/scenarios/sample-moments';
-import { createFakeAdapters, type FakeAdapters } from '../fakes/fake-adapters';
+import { createFakeAdapters } from '../fakes/fake-adapters';
 
 // The sortable list observes its scroll view by native tag, which the test renderer does not have.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
@@ -25,23 +24,9 @@ export async function renderAppWithMoments(sequences: Sequence[] = [], moments =
   return renderApp(adapters);
 }
 
-export function getStoredRecords({ storage }: FakeAdapters, collectionName: string) {
-  return JSON.parse(storage.values.get(`polarglow.${collectionName}.0`) ?? '{"records":[]}').records;
-}
-
-/** Requires fake timers. */
-export function advanceTime(milliseconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
 export async function layOutElement(label: string, width = 40, height = 40) {
   const element = await screen.findByLabelText(label);
   await act(async () => fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } }));
-}
-
-/** Returns the frame of the aurora inside the element with this accessibility label. */
-export function getFrame(label: string) {
-  return screen.getByLabelText(label, { includeHiddenElements: true }).findByType(AuroraView).props.frame.get();
 }
 
 export function getScene({ params, colors }: Composition) {

@@ -4,7 +4,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { getNameError } from '@/utils/names';
 
 import { Button } from './button';
-import { Sheet } from './sheet';
+import { FormSheet } from './form-sheet';
 import { NameField } from './text-field';
 
 interface NameSheetProps {
@@ -24,9 +24,9 @@ export function NameSheet({ title, initialName, onSave, onClose }: NameSheetProp
   }, "Couldn't save the name. Try again.");
 
   return (
-    <Sheet title={title} onClose={onClose} isDismissible={name === initialName}>
+    <FormSheet title={title} onClose={onClose} hasChanges={name !== initialName}>
       <NameField value={name} onChangeText={setName} onSubmitEditing={() => isValid && saveAction.run()} autoFocus />
       <Button label="Save" isDisabled={!isValid} isBusy={saveAction.isPending} onPress={saveAction.run} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -26,7 +26,7 @@ export function Notice({ tone, message, icon = TriangleAlert, action }: NoticePr
   return (
     <View className={`min-h-touch-target flex-row items-center gap-3 rounded-field px-3.5 ${backgroundClass}`}>
       <Icon icon={icon} color={accentColor} />
-      <Text role={role} aria-live="polite" variant="caption" className="flex-1 py-2">
+      <Text role={role} variant="caption" className="flex-1 py-2">
         {message}
       </Text>
       {action && <TextButton {...action} color={accentColor} />}

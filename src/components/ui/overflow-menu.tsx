@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { Card } from './card';
@@ -11,6 +11,7 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { NameSheet } from './name-sheet';
 import { Sheet } from './sheet';
+import { useOpenSheet } from './sheet-host';
 import { Text } from './text';
 import type { LabeledAction } from './text-button';
 
@@ -35,6 +36,31 @@ function MenuRow({ label, icon, isDestructive = false, onPress }: MenuAction): R
   );
 }
 
+interface MenuSheetProps {
+  title: string;
+  actions: MenuAction[];
+  onClose: () => void;
+}
+
+function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Card isRaised className="overflow-hidden">
+        {actions.map((action) => (
+          <MenuRow
+            key={action.label}
+            {...action}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}
+
 interface OverflowMenuProps {
   /** The item's name: the menu's title and the initial text of Rename. */
   name: string;
@@ -54,34 +80,27 @@ export function OverflowMenu({
   onRename,
   deletion,
 }: OverflowMenuProps): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const openSheet = useOpenSheet();
+  const menuActions = [...actions];
+  if (onRename) {
+    const renderSheet = (closeSheet: () => void): ReactElement => (
+      <NameSheet title="Rename" initialName={name} onSave={onRename} onClose={closeSheet} />
+    );
+    menuActions.push({ label: 'Rename', icon: Pencil, onPress: () => openSheet(renderSheet) });
+  }
+  if (deletion) {
+    const renderSheet = (closeSheet: () => void): ReactElement => (
+      <ConfirmSheet {...deletion} confirmLabel="Delete" onClose={closeSheet} />
+    );
+    menuActions.push({ label: 'Delete', icon: Trash, isDestructive: true, onPress: () => openSheet(renderSheet) });
+  }
 
   return (
-    <>
-      <IconButton label={`More for ${name}`} icon={Ellipsis} variant={variant} onPress={() => setOpenSheet('menu')} />
-      {openSheet === 'menu' && (
-        <Sheet title={name} onClose={closeSheet}>
-          <Card isRaised className="overflow-hidden">
-            {actions.map((action) => (
-              <MenuRow
-                key={action.label}
-                {...action}
-                onPress={() => {
-                  closeSheet();
-                  action.onPress();
-                }}
-              />
-            ))}
-            {onRename && <MenuRow label="Rename" icon={Pencil} onPress={() => setOpenSheet('rename')} />}
-            {deletion && <MenuRow label="Delete" icon={Trash} isDestructive onPress={() => setOpenSheet('delete')} />}
-          </Card>
-        </Sheet>
-      )}
-      {openSheet === 'rename' && onRename && (
-        <NameSheet title="Rename" initialName={name} onSave={onRename} onClose={closeSheet} />
-      )}
-      {openSheet === 'delete' && deletion && <ConfirmSheet {...deletion} confirmLabel="Delete" onClose={closeSheet} />}
-    </>
+    <IconButton
+      label={`More for ${name}`}
+      icon={Ellipsis}
+      variant={variant}
+      onPress={() => openSheet((closeSheet) => <MenuSheet title={name} actions={menuActions} onClose={closeSheet} />)}
+    />
   );
 }

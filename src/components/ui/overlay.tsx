@@ -1,10 +1,13 @@
+import { SheetHost } from './sheet-host';
 import { useId, useLayoutEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { durations } from '@/constants/design-tokens';
 import { createRequiredContext } from '@/utils/create-required-context';
+
+import { hideContextualToast } from './toast';
 
 /** Overlay content by id, in mount order. */
 type OverlayStore = StoreApi<ReadonlyMap<string, ReactNode>>;
@@ -15,26 +18,32 @@ export function useHasOverlay(): boolean {
   return useStore(useOverlayStore(), (overlays) => overlays.size > 0);
 }
 
-/** Stacks overlays above `children`, and hides everything but the top layer from screen readers. */
+/** Stacks overlays above `children`, and hides everything but the top layer from touches and screen readers. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [store] = useState<OverlayStore>(() => createStore(() => new Map()));
   const overlays = [...useStore(store)];
 
   return (
     <OverlayStoreProvider value={store}>
-      <View aria-hidden={overlays.length > 0} collapsable={false} className="flex-1">
-        {children}
-      </View>
-      {overlays.map(([id, content], index) => (
-        <Animated.View
-          key={id}
-          aria-hidden={index < overlays.length - 1}
-          exiting={FadeOut.duration(durations.fast)}
-          style={StyleSheet.absoluteFill}
+      <SheetHost>
+        <View
+          aria-hidden={overlays.length > 0}
+          collapsable={false}
+          className={`flex-1 ${overlays.length > 0 ? 'pointer-events-none' : ''}`}
         >
-          {content}
-        </Animated.View>
-      ))}
+          {children}
+        </View>
+        {overlays.map(([id, content], index) => (
+          <Animated.View
+            key={id}
+            aria-hidden={index < overlays.length - 1}
+            exiting={FadeOut.duration(durations.fast)}
+            style={StyleSheet.absoluteFill}
+          >
+            {content}
+          </Animated.View>
+        ))}
+      </SheetHost>
     </OverlayStoreProvider>
   );
 }
@@ -52,6 +61,9 @@ export function Overlay({ children }: PropsWithChildren): null {
   }, [store, id, children]);
 
   useLayoutEffect(() => {
+    // A sheet rises above the keyboard only for its own input, so an open keyboard would cover a new overlay.
+    Keyboard.dismiss();
+    hideContextualToast();
     return () => store.setState((overlays) => new Map([...overlays].filter(([key]) => key !== id)), true);
   }, [store, id]);
 

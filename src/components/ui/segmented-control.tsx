@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { TAB_ROLE } from '@/utils/accessibility';
+
 import { COMPACT_FONT_SCALE, Text } from './text';
 
 interface Segment<Value> {
@@ -37,7 +39,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Pressable
             key={segment.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
             className="min-h-touch-target flex-1 p-1 active:opacity-pressed"

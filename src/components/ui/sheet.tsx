@@ -18,7 +18,7 @@ import { STANDARD_TIMING } from './motion';
 import { Overlay } from './overlay';
 import { COMPACT_FONT_SCALE, Text } from './text';
 
-interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends PropsWithChildren {
   title: string;
   /** Must unmount the sheet, or ask the user first. */
   onClose: () => void;

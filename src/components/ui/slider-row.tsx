@@ -1,10 +1,21 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { colors, sizes } from '@/constants/design-tokens';
+import { createAdjustableProps } from '@/utils/accessibility';
 
 import { COMPACT_FONT_SCALE, Text } from './text';
+
+/** The number of screen reader swipes from `min` to `max`, unless `step` is coarser. */
+const ACCESSIBILITY_STEP_COUNT = 20;
+
+/** Android's native slider is about 20 dp high unless a row stretches it; that of iOS has a fixed height. */
+const SLIDER_STYLE: ViewStyle = {
+  height: sizes.touchTarget,
+  flexDirection: Platform.OS === 'android' ? 'row' : 'column',
+};
 
 interface SliderRowProps {
   label: string;
@@ -31,6 +42,17 @@ export function SliderRow({
 }: SliderRowProps): ReactElement {
   const isDisabled = disabledReason !== undefined;
   const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+
+  /** Android reports single-precision values, which can lie just outside the range. */
+  function reportValue(rawValue: number): void {
+    onChange(clamp(Number(rawValue.toFixed(4)), min, max));
+  }
+
+  function adjustValue(direction: number): void {
+    const stepCount = Math.max(Math.round((max - min) / ACCESSIBILITY_STEP_COUNT / step), 1);
+    if (!isDisabled) reportValue(value + direction * stepCount * step);
+  }
+
   const labelText = (
     <Text aria-hidden variant="label" color={isDisabled ? 'textSecondary' : 'textPrimary'} className="min-w-20">
       {label}
@@ -42,23 +64,24 @@ export function SliderRow({
       {isTextLarge && labelText}
       <View className="flex-row items-center gap-2">
         {!isTextLarge && labelText}
-        <Slider
-          aria-label={label}
-          aria-valuetext={valueText}
-          aria-disabled={isDisabled}
-          disabled={isDisabled}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          tapToSeek
-          // Android reports single-precision values, which can lie just outside the range.
-          onValueChange={(rawValue) => onChange(Math.min(Math.max(Number(rawValue.toFixed(4)), min), max))}
-          minimumTrackTintColor={isDisabled ? colors.track : colors.primary}
-          maximumTrackTintColor={colors.track}
-          thumbTintColor={isDisabled ? colors.progress : colors.primary}
-          style={{ flex: 1, height: sizes.touchTarget }}
-        />
+        {/* The library passes its props straight to a native view, which ignores `aria-*`. */}
+        <View {...createAdjustableProps(label, valueText, adjustValue)} aria-disabled={isDisabled} className="flex-1">
+          <View aria-hidden>
+            <Slider
+              disabled={isDisabled}
+              value={value}
+              minimumValue={min}
+              maximumValue={max}
+              step={step}
+              tapToSeek
+              onValueChange={reportValue}
+              minimumTrackTintColor={isDisabled ? colors.track : colors.primary}
+              maximumTrackTintColor={colors.track}
+              thumbTintColor={isDisabled ? colors.progress : colors.primary}
+              style={SLIDER_STYLE}
+            />
+          </View>
+        </View>
         <Text aria-hidden variant="mono" color="textSecondary" className="min-w-10 text-right">
           {valueText}
         </Text>

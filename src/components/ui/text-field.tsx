@@ -5,6 +5,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors, sizes, typography } from '@/constants/design-tokens';
 import { getNameError, getNameLength, MAX_NAME_LENGTH } from '@/utils/names';
 
+import { FieldError } from './field-error';
 import { useIsInsideSheet } from './sheet';
 import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from './text';
 
@@ -75,11 +76,7 @@ export function TextField({
           </Text>
         )}
       </View>
-      {errorMessage ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" className="px-1">
-          {errorMessage}
-        </Text>
-      ) : null}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
     </View>
   );
 }

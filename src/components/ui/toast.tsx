@@ -16,9 +16,17 @@ import { TextButton, type LabeledAction } from './text-button';
 const VISIBILITY_TIME_MS = 5000;
 const SCREEN_READER_VISIBILITY_TIME_MS = 15_000;
 
+let isLatestToastContextual = false;
+
 function presentToast(type: 'success' | 'error', message: string, action?: LabeledAction): void {
+  isLatestToastContextual = type === 'error' || action !== undefined;
   Toast.show({ type, text1: message, props: { action } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Hides an error or a toast with an action, which would mislead or interrupt in the view that is opening. */
+export function hideContextualToast(): void {
+  if (isLatestToastContextual) Toast.hide();
 }
 
 export function showConfirmation(message: string, action?: LabeledAction): void {

@@ -4,8 +4,8 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { DEFAULT_COMPOSITION } from '@/features/canvas/utils/composition';
 
 import { createSampleSequence } from '../../../dev/scenarios/sample-moments';
-import { advanceTime, getFrame, getScene, MOMENTS, renderAppWithMoments } from '../../support/moment-app';
-import { pressAndroidBack, pressControl, setAppState } from '../../support/render-app';
+import { getScene, MOMENTS, renderAppWithMoments } from '../../support/moment-app';
+import { advanceTime, getFrame, getTab, pressAndroidBack, pressControl, setAppState } from '../../support/render-app';
 
 jest.useFakeTimers();
 
@@ -62,7 +62,7 @@ test.each([
   const { keepAwake } = await openAmbient();
   expect(keepAwake.activate).toHaveBeenCalledTimes(1);
   await exitAmbient();
-  expect(screen.getByRole('tab', { name: 'Sequencer' })).toBeSelected();
+  expect(getTab('Sequencer')).toBeSelected();
   expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
   expect(screen.UNSAFE_getByType(NavigationBar).props.hidden).toBe(false);
 });

@@ -92,6 +92,14 @@ describe('useAuroraAnimation', () => {
     expect(renderAnimation({ soundLevel: makeMutable(0.7) }).frame.get().soundLevel).toBe(0.7);
   });
 
+  test('setPhase clears the sound level of a stopped frame', () => {
+    const { frame, stop, setPhase } = renderAnimation({ soundLevel: makeMutable(0.7) });
+    stop();
+    setPhase(5);
+    runDisplay(0.1);
+    expect(frame.get().soundLevel).toBe(0);
+  });
+
   test('draws nothing while stopped', () => {
     const { frame, stop } = renderAnimation();
     stop();

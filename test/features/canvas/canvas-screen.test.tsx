@@ -2,23 +2,22 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { AuroraView } from '@/features/aurora/components/aurora-view';
 import { IDLE_TIMEOUT_MS } from '@/features/canvas/hooks/use-idle-controls';
 import { DEFAULT_COMPOSITION } from '@/features/canvas/utils/composition';
 
 import { createFakeAdapters, type FakeAdapters } from '../../fakes/fake-adapters';
-import { pressControl, relaunchApp, renderApp, setAppState } from '../../support/render-app';
+import {
+  advanceTime,
+  getFrame,
+  getStoredRecords,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  setAppState,
+} from '../../support/render-app';
 
-function getFrame() {
-  return screen.UNSAFE_getAllByType(AuroraView)[0].props.frame.get();
-}
-
-function getStoredParams({ storage }: FakeAdapters) {
-  return JSON.parse(storage.values.get('polarglow.canvas.0')!).records[0].composition.params;
-}
-
-function advanceTime(milliseconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+function getStoredParams(adapters: FakeAdapters) {
+  return getStoredRecords(adapters, 'canvas')[0].composition.params;
 }
 
 async function measurePhaseAdvance() {
@@ -144,6 +143,17 @@ describe('shuffle', () => {
     expect(getFrame().scene).toEqual(scene);
   });
 
+  test('Undo restores the stored sky even if it failed to load', async () => {
+    const adapters = await renderApp();
+    await pressControl('Shuffle');
+    const storedParams = getStoredParams(adapters);
+    adapters.faults.failCalls(({ operation, target }) => operation === 'storage.get' && target.includes('canvas'), 1);
+    await relaunchApp(adapters);
+    await pressControl('Shuffle');
+    await pressControl('Undo');
+    expect(getStoredParams(adapters)).toEqual(storedParams);
+  });
+
   test('a failed write shows an error', async () => {
     const { faults } = await renderApp();
     faults.failCalls(({ operation }) => operation === 'storage.set');
@@ -158,6 +168,18 @@ describe('launch', () => {
     adapters.files.contents.set('temp/build/phone.png', new Uint8Array(1));
     await renderApp(adapters);
     expect([...adapters.files.contents.keys()]).toEqual([]);
+  });
+
+  test('reports a failed read of the last sky, and loads it on retry', async () => {
+    const adapters = await renderApp();
+    await pressControl('Shuffle');
+    adapters.faults.failCalls(({ target }) => target === 'polarglow.canvas.0');
+    await relaunchApp(adapters);
+    expect(screen.getByText("Couldn't load your last sky.")).toBeOnTheScreen();
+    adapters.faults.clearFailures();
+    await pressControl('Try again');
+    await advanceTime(1000);
+    expect(getFrame().scene.horizon).toBe(getStoredParams(adapters).horizon);
   });
 
   test('reports unreadable stored data once', async () => {

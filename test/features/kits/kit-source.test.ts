@@ -9,6 +9,7 @@ import { CENTER_CROP, computeCropWindow } from '@/features/kits/utils/crop';
 import type { Size } from '@/utils/geometry';
 
 import { createTestImage, decodePng } from '../../support/test-images';
+import { computeMean } from '../aurora/pixels';
 
 const FRAME = createFrameState(createScene(DEFAULT_COMPOSITION.params, DEFAULT_COMPOSITION.colors), 12);
 
@@ -22,10 +23,6 @@ function enlargeImage(sourceSize: Size, getLevel: (x: number, y: number) => numb
   const image = createTestImage(sourceSize, (x, y) => Array(3).fill(getLevel(x, y)));
   const outputSize = { width: sourceSize.width * scale, height: sourceSize.height * scale };
   return readImage(renderOutputImage({ type: 'captured', image }, { x: 0, y: 0, ...sourceSize }, outputSize));
-}
-
-function computeMean(values: number[]) {
-  return values.reduce((total, value) => total + value, 0) / values.length;
 }
 
 function getRowLevels({ width, getRgb }: ReturnType<typeof decodePng>, y: number) {

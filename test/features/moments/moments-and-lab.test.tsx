@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SliderRow } from '@/components/ui/slider-row';
 import { AuroraView } from '@/features/aurora/components/aurora-view';
@@ -6,16 +6,17 @@ import { DEFAULT_COMPOSITION } from '@/features/canvas/utils/composition';
 
 import { createSampleMoments, createSampleSequence } from '../../../dev/scenarios/sample-moments';
 import { createFakeAdapters } from '../../fakes/fake-adapters';
+import { getScene, layOutElement, MOMENTS, renderAppWithMoments } from '../../support/moment-app';
 import {
   advanceTime,
   getFrame,
-  getScene,
   getStoredRecords,
-  layOutElement,
-  MOMENTS,
-  renderAppWithMoments,
-} from '../../support/moment-app';
-import { pressControl, relaunchApp, renderApp } from '../../support/render-app';
+  getTab,
+  moveSlider,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../../support/render-app';
 
 const TRANSITION_MS = 700;
 
@@ -54,7 +55,7 @@ describe('Moments', () => {
     await pressControl('Moments', 'tab');
     await pressControl(/^Late fire/);
     await advanceTime(TRANSITION_MS);
-    expect(screen.getByRole('tab', { name: 'Canvas' })).toBeSelected();
+    expect(getTab('Canvas')).toBeSelected();
     expect(getFrame('Live aurora')).toMatchObject({ scene: getScene(moment), phase: moment.phase });
   });
 
@@ -107,10 +108,6 @@ describe('Moments', () => {
 describe('Composition Lab', () => {
   function getSlider(label: string) {
     return screen.UNSAFE_getAllByType(SliderRow).find(({ props }) => props.label === label)!;
-  }
-
-  function moveSlider(label: string, value: number) {
-    return act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value));
   }
 
   async function openLab() {
@@ -184,6 +181,21 @@ describe('Composition Lab', () => {
     await pressControl(/^Palette/);
     await pressControl(/^Dusk/, 'radio');
     expect(getSlider('Horizon').props.value).toBe(0.9);
+  });
+
+  test('an applied draft follows the canvas back to its earlier values', async () => {
+    await openLab();
+    await moveSlider('Horizon', 0.9);
+    await pressControl('Apply');
+    await pressControl('Undo');
+    await pressControl('Lab', 'tab');
+    expect(getSlider('Horizon').props.value).toBe(DEFAULT_COMPOSITION.params.horizon);
+  });
+
+  test('a screen reader adjusts a slider by whole steps', async () => {
+    await openLab();
+    fireEvent(screen.getByLabelText('Band count'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(getSlider('Band count').props.value).toBe(DEFAULT_COMPOSITION.params.bands + 1);
   });
 
   test('the draft starts again from a restored Moment', async () => {

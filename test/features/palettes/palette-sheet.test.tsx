@@ -14,9 +14,8 @@ import {
   getStoredComposition,
   getStoredPalettes,
   pickPhoto,
-  typeText,
 } from '../../support/palette-controls';
-import { pressAndroidBack, pressControl, renderApp } from '../../support/render-app';
+import { pressAndroidBack, pressControl, renderApp, typeText } from '../../support/render-app';
 
 const HARBOUR = { name: 'Harbour', colors: ['#f2d9a6', '#1f4f73'] };
 

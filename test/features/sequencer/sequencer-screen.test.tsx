@@ -7,16 +7,8 @@ import { App } from '@/app';
 import { MAX_KEYFRAME_COUNT } from '@/features/sequencer/utils/sequence';
 
 import { createSampleMoments, createSampleSequence } from '../../../dev/scenarios/sample-moments';
-import {
-  advanceTime,
-  getFrame,
-  getScene,
-  getStoredRecords,
-  layOutElement,
-  MOMENTS,
-  renderAppWithMoments,
-} from '../../support/moment-app';
-import { pressControl, relaunchApp } from '../../support/render-app';
+import { getScene, layOutElement, MOMENTS, renderAppWithMoments } from '../../support/moment-app';
+import { advanceTime, getFrame, getStoredRecords, getTab, pressControl, relaunchApp } from '../../support/render-app';
 
 const TRANSITION_MS = 600;
 /** Its keyframes last 12, 20 and 8 s. */
@@ -59,7 +51,7 @@ describe('editing', () => {
   test('without Moments it leads to the canvas', async () => {
     await openSequencer([], []);
     await pressControl('Go to the canvas');
-    expect(screen.getByRole('tab', { name: 'Canvas' })).toBeSelected();
+    expect(getTab('Canvas')).toBeSelected();
   });
 
   test('Moments are added in the order of selection, twice if asked, and survive a relaunch', async () => {

@@ -7,8 +7,7 @@ import type { FrameState } from '@/features/aurora/utils/frame-state';
 import { RESTART_INTERVAL_MS } from '@/features/sound/hooks/use-microphone-level';
 
 import { createFakeAdapters } from '../../fakes/fake-adapters';
-import { advanceTime, getCanvasFrame } from '../../support/palette-controls';
-import { pressControl, renderApp, setAppState } from '../../support/render-app';
+import { advanceTime, getFrame, pressControl, renderApp, setAppState } from '../../support/render-app';
 
 const getToggle = () => screen.getByRole('switch', { name: /^Sound/ });
 const pressToggle = () => pressControl(/^Sound/, 'switch');
@@ -39,7 +38,7 @@ jest.useFakeTimers();
 describe('level', () => {
   test('a loud sound brightens the rendered frame', async () => {
     await playLoudSound(await enableSound());
-    const frame = getCanvasFrame();
+    const frame = getFrame();
     expect(measureBrightness(frame)).toBeGreaterThan(1.05 * measureBrightness({ ...frame, soundLevel: 0 }));
   });
 
@@ -55,7 +54,7 @@ describe('level', () => {
     await playLoudSound(await enableSound());
     await pressToggle();
     await advanceTime(400);
-    expect(getCanvasFrame().soundLevel).toBe(0);
+    expect(getFrame().soundLevel).toBe(0);
   });
 
   test('stays 0 with missing, NaN and −160 dB readings', async () => {
@@ -63,7 +62,7 @@ describe('level', () => {
     for (const decibels of [undefined, NaN, -160]) {
       microphone.decibels = decibels;
       await advanceTime(120);
-      expect(getCanvasFrame().soundLevel).toBe(0);
+      expect(getFrame().soundLevel).toBe(0);
     }
   });
 });

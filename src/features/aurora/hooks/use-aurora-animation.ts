@@ -34,7 +34,7 @@ export interface AuroraAnimation {
   frame: SharedValue<FrameState>;
   /** Written by gestures and copied into `frame` at the next tick, so that touch events cause no extra redraws. */
   touch: SharedValue<TouchState>;
-  /** Jumps to `phase` and clears drags and pulses. */
+  /** Jumps to `phase` and clears drags, pulses and the held sound level. */
   setPhase: (phase: number) => void;
 }
 
@@ -98,7 +98,7 @@ export function useAuroraAnimation({
       scheduleOnUI(() => {
         'worklet';
         touch.set(createTouchState());
-        frame.set({ ...frame.get(), phase: wrapPhase(phase), touch: touch.get() });
+        frame.set({ ...frame.get(), phase: wrapPhase(phase), soundLevel: 0, touch: touch.get() });
       });
     },
     [frame, touch],

@@ -14,7 +14,7 @@ import { useAuroraGesture } from '@/features/aurora/hooks/use-aurora-gesture';
 import { CaptureButton } from '@/features/captures/components/capture-button';
 import { FrameKitsButton } from '@/features/kits/components/frame-kits-button';
 import { SaveMomentButton } from '@/features/moments/components/save-moment-button';
-import { PaletteButton } from '@/features/palettes/components/palette-button';
+import { usePalettePicker } from '@/features/palettes/hooks/use-palette-picker';
 import { SoundToggle } from '@/features/sound/components/sound-toggle';
 import { useSoundLevel } from '@/features/sound/hooks/use-sound-level';
 import { useAccessibilitySettings } from '@/hooks/use-accessibility-settings';
@@ -23,6 +23,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useAdapters } from '@/services/adapters';
 
 import { FirstLaunchHint } from './first-launch-hint';
+import { LoadFailureNotice } from './load-failure-notice';
 import { PausedBadge } from './paused-badge';
 import { ShuffleButton } from './shuffle-button';
 import { useCompositionAnimation } from '../hooks/use-composition-animation';
@@ -39,14 +40,16 @@ export function CanvasScreen(): ReactElement {
   const { isMotionReduced, isScreenReaderEnabled } = useAccessibilitySettings();
   const isVisible = useIsScreenVisible();
   const hasOverlay = useHasOverlay();
-  const [previewColors, setPreviewColors] = useState<string[] | null>(null);
+  const palettePicker = usePalettePicker(composition, (palette) =>
+    canvasStore.updateComposition((current) => applyPalette(current, palette)),
+  );
   // Null until the user pauses or plays; until then Reduce Motion decides.
   const [isPausedByUser, setIsPausedByUser] = useState<boolean | null>(null);
   const isPaused = isPausedByUser ?? isMotionReduced;
   const isRunning = isVisible && !isPaused;
 
   const soundLevel = useSoundLevel(isVisible);
-  const colors = previewColors ?? composition.colors;
+  const colors = palettePicker.displayedColors;
   const animation = useCompositionAnimation({ ...composition, colors }, { isRunning, soundLevel });
   usePhasePersistence(animation, isRunning);
 
@@ -70,13 +73,7 @@ export function CanvasScreen(): ReactElement {
         className="pointer-events-box-none absolute flex-row gap-2"
         style={{ top: padding.top, left: padding.left, right: padding.right }}
       >
-        <View className="pointer-events-box-none flex-1 flex-row">
-          <PaletteButton
-            composition={composition}
-            onSelect={(palette) => canvasStore.updateComposition((current) => applyPalette(current, palette))}
-            onPreview={setPreviewColors}
-          />
-        </View>
+        <View className="pointer-events-box-none flex-1 flex-row">{palettePicker.button}</View>
         <IconButton
           label={isPaused ? 'Play' : 'Pause'}
           icon={isPaused ? Play : Pause}
@@ -90,6 +87,7 @@ export function CanvasScreen(): ReactElement {
         style={{ bottom: tabBarInset, left: padding.left, right: padding.right }}
       >
         <View className="pointer-events-box-none w-full max-w-floating-bar gap-3">
+          <LoadFailureNotice />
           {isPaused && <PausedBadge isDueToReducedMotion={isPausedByUser === null} />}
           {!isHintDismissed && <FirstLaunchHint />}
           <View className="pointer-events-box-none flex-row gap-2">
@@ -102,6 +100,7 @@ export function CanvasScreen(): ReactElement {
           </View>
         </View>
       </View>
+      {palettePicker.sheet}
     </View>
   );
 }

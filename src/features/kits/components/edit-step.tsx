@@ -51,10 +51,10 @@ interface EditStepProps {
 }
 
 export function EditStep({ editor, actions, onBack }: EditStepProps): ReactElement {
-  const { isTablet, width, height } = useWindowLayout();
+  const { isTablet, isLandscape } = useWindowLayout();
   const { draft, updateDraft } = editor;
   // Beside a panel, an upright tablet would leave the previews no more width than a phone has.
-  const isPreviewBesideForm = width > height;
+  const isPreviewBesideForm = isLandscape;
 
   const header = (
     <DetailHeader

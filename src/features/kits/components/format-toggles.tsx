@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 
@@ -46,11 +47,7 @@ export function FormatToggles({ formats, onChange }: FormatTogglesProps): ReactE
           );
         })}
       </View>
-      {formats.length === 0 && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" className="px-1">
-          {NO_FORMAT_MESSAGE}
-        </Text>
-      )}
+      {formats.length === 0 && <FieldError message={NO_FORMAT_MESSAGE} />}
     </View>
   );
 }

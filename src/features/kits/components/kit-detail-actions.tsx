@@ -14,7 +14,7 @@ import type { Kit } from '../utils/kit';
 /** The export buttons or, for a damaged kit, the reason and what the user can do instead. */
 export function KitDetailActions({ kit }: { kit: Kit }): ReactElement {
   const { status } = useKitStatus(kit);
-  const { exportActions, checkAgain, makeNewKit, deletion } = useKitActions(kit);
+  const { exportActions, checkAgain, navigateToCanvas, deletion } = useKitActions(kit);
   const [isConfirming, setIsConfirming] = useState(false);
   if (!isDamaged(status)) return <ExportButtons {...exportActions} />;
 
@@ -23,7 +23,7 @@ export function KitDetailActions({ kit }: { kit: Kit }): ReactElement {
       <DamageNotice status={status} onCheckAgain={checkAgain} />
       <View className="flex-row gap-2">
         <Button label="Delete" variant="danger" onPress={() => setIsConfirming(true)} className="min-w-28 grow" />
-        <Button label="Make a new kit" onPress={makeNewKit} className="shrink grow" />
+        <Button label="Make a new kit" onPress={navigateToCanvas} className="shrink grow" />
       </View>
       {isConfirming && <ConfirmSheet {...deletion} onClose={() => setIsConfirming(false)} />}
     </>

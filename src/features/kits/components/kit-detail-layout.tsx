@@ -12,10 +12,10 @@ const VISIBLE_DETAILS_HEIGHT = sizes.primaryButton;
 type KitDetailLayoutProps = Record<'pictures' | 'summary' | 'details' | 'actions', ReactNode>;
 
 export function KitDetailLayout({ pictures, summary, details, actions }: KitDetailLayoutProps): ReactElement {
-  const { width, height, isNarrow } = useWindowLayout();
+  const { isNarrow, isLandscape } = useWindowLayout();
   const [viewportSize, handleLayout] = useMeasuredSize();
 
-  if (width > height) {
+  if (isLandscape) {
     const panel = (
       <>
         <ScrollView contentContainerClassName="gap-3" alwaysBounceVertical={false}>

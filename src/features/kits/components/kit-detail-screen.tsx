@@ -23,10 +23,9 @@ import { KitChecksums } from './kit-checksums';
 import { KitDetailActions } from './kit-detail-actions';
 import { KitDetailLayout } from './kit-detail-layout';
 import { KitViewer } from './kit-viewer';
-import { createKitDeletion } from '../hooks/use-kit-actions';
+import { useKitActions } from '../hooks/use-kit-actions';
 import { useKitStatus } from '../hooks/use-kit-status';
 import { useStoredKits } from '../hooks/use-stored-kits';
-import { renameKit } from '../services/rename-kit';
 import { verifyKit } from '../services/verify-kit';
 import { useKitStore } from '../stores/kit-store';
 import type { Kit } from '../utils/kit';
@@ -37,8 +36,7 @@ import { getOutputPath, getOutputThumbnailPath } from '../utils/kit-paths';
 function KitHeader({ kit }: { kit: Kit }): ReactElement {
   const navigation = useNavigation();
   const { status } = useKitStatus(kit);
-  const adapters = useAdapters();
-  const kitStore = useKitStore();
+  const { saveName, deletion } = useKitActions(kit);
   const date = formatDayAndTime(kit.createdAt);
 
   return (
@@ -50,8 +48,8 @@ function KitHeader({ kit }: { kit: Kit }): ReactElement {
       <OverflowMenu
         name={kit.name}
         variant="floating"
-        onRename={isDamaged(status) ? undefined : (name) => renameKit(adapters, kitStore, kit.id, name)}
-        deletion={createKitDeletion(kitStore, kit)}
+        onRename={isDamaged(status) ? undefined : saveName}
+        deletion={deletion}
       />
     </DetailHeader>
   );

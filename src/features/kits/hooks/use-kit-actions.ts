@@ -6,6 +6,7 @@ import { useExportActions, type ExportActions } from '@/hooks/use-export-actions
 import { useAdapters } from '@/services/adapters';
 
 import { saveKitToPhotos, shareKit } from '../services/export-kit';
+import { renameKit } from '../services/rename-kit';
 import { verifyKit } from '../services/verify-kit';
 import { useKitStore, type KitStore } from '../stores/kit-store';
 import type { Kit } from '../utils/kit';
@@ -14,7 +15,8 @@ import type { KitFormat } from '../utils/kit-formats';
 interface KitActions {
   exportActions: ExportActions;
   checkAgain: () => void;
-  makeNewKit: () => void;
+  navigateToCanvas: () => void;
+  saveName: (name: string) => Promise<void>;
   deletion: Confirmation;
 }
 
@@ -44,7 +46,8 @@ export function useKitActions(kit: Kit, format?: KitFormat): KitActions {
   return {
     exportActions,
     checkAgain: checkAction.run,
-    makeNewKit: () => navigation.navigate('Canvas'),
+    navigateToCanvas: () => navigation.navigate('Canvas'),
+    saveName: (name) => renameKit(adapters, kitStore, kit.id, name),
     deletion: createKitDeletion(kitStore, kit),
   };
 }

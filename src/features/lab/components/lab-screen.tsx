@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useShowOnCanvas } from '@/features/canvas/hooks/use-show-on-canvas';
 import type { Composition } from '@/features/canvas/utils/composition';
 import { useSaveMoment } from '@/features/moments/hooks/use-save-moment';
-import { PaletteButton } from '@/features/palettes/components/palette-button';
+import { usePalettePicker } from '@/features/palettes/hooks/use-palette-picker';
 import { useAccessibilitySettings } from '@/hooks/use-accessibility-settings';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
@@ -23,10 +23,10 @@ export function LabScreen(): ReactElement {
   const isVisible = useIsScreenVisible();
   const { isMotionReduced } = useAccessibilitySettings();
   const showOnCanvas = useShowOnCanvas();
-  const { saveMoment, renameSheet } = useSaveMoment();
-  const [previewColors, setPreviewColors] = useState<string[] | null>(null);
+  const saveMoment = useSaveMoment();
+  const palettePicker = usePalettePicker(composition, draft.selectPalette);
   const { frame } = useLabAnimation(
-    { ...composition, colors: previewColors ?? composition.colors },
+    { ...composition, colors: palettePicker.displayedColors },
     draft.activeParameter,
     isVisible && !isMotionReduced,
   );
@@ -34,9 +34,7 @@ export function LabScreen(): ReactElement {
 
   const toolbar = (
     <View className="flex-row gap-2">
-      <View className="flex-1 flex-row">
-        <PaletteButton composition={composition} onSelect={draft.selectPalette} onPreview={setPreviewColors} />
-      </View>
+      <View className="flex-1 flex-row">{palettePicker.button}</View>
       <IconButton label="Shuffle" icon={Shuffle} onPress={draft.shuffleParameters} />
       <IconButton label="Reset" icon={RotateCcw} isDisabled={!draft.isChanged} onPress={draft.resetDraft} />
     </View>
@@ -65,7 +63,7 @@ export function LabScreen(): ReactElement {
         sliders={<ParameterSliders params={composition.params} onChange={draft.setParameter} />}
         actions={actions}
       />
-      {renameSheet}
+      {palettePicker.sheet}
     </>
   );
 }

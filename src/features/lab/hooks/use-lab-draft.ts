@@ -46,6 +46,8 @@ function rebaseDraft(draft: DraftState | null, base: Composition): DraftState {
 export function useLabDraft(): LabDraft {
   const base = useCanvasSettings().composition;
   const [state, setState] = useState<DraftState | null>(null);
+  // Rebasing at each change, not only at an edit, lets an applied draft follow a canvas that returns to an earlier value.
+  if (state && state.base !== base) setState(rebaseDraft(state, base));
   const { composition, activeParameter } = useMemo(() => rebaseDraft(state, base), [state, base]);
 
   function updateDraft(change: (current: Composition) => Composition, parameterName?: ParameterName): void {

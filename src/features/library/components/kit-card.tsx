@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, type ReactElement } from 'react';
@@ -44,23 +43,17 @@ function KitPreviews({ kit, fileStatuses }: { kit: Kit; fileStatuses: FileStatus
   );
 }
 
-interface KitCardProps {
-  kit: Kit;
-  onRename: (kit: Kit) => void;
-}
-
-export const KitCard = memo(function KitCard({ kit, onRename }: KitCardProps): ReactElement {
+export const KitCard = memo(function KitCard({ kit }: { kit: Kit }): ReactElement {
   const navigation = useNavigation();
   const { status, fileStatuses } = useKitStatus(kit);
-  const { exportActions, makeNewKit, deletion } = useKitActions(kit);
+  const { exportActions, navigateToCanvas, saveName, deletion } = useKitActions(kit);
   const details = formatKitDetails(kit);
   const isExporting = exportActions.isSharing || exportActions.isSaving;
   const menuActions: MenuAction[] = isDamaged(status)
-    ? [{ label: 'Make a new kit', icon: Sparkles, onPress: makeNewKit }]
+    ? [{ label: 'Make a new kit', icon: Sparkles, onPress: navigateToCanvas }]
     : [
         { label: 'Share', icon: Share, onPress: exportActions.share },
         { label: 'Save to Photos', icon: Download, onPress: exportActions.saveToPhotos },
-        { label: 'Rename', icon: Pencil, onPress: () => onRename(kit) },
       ];
 
   return (
@@ -86,7 +79,12 @@ export const KitCard = memo(function KitCard({ kit, onRename }: KitCardProps): R
         </View>
       </Pressable>
       <View className="absolute bottom-5 right-0.5">
-        <OverflowMenu name={kit.name} actions={menuActions} deletion={deletion} />
+        <OverflowMenu
+          name={kit.name}
+          actions={menuActions}
+          onRename={isDamaged(status) ? undefined : saveName}
+          deletion={deletion}
+        />
       </View>
     </Card>
   );

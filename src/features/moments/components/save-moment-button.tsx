@@ -7,11 +7,8 @@ import type { Composition } from '@/features/canvas/utils/composition';
 import { useSaveMoment } from '../hooks/use-save-moment';
 
 export function SaveMomentButton({ getComposition }: { getComposition: () => Composition }): ReactElement {
-  const { saveMoment, renameSheet } = useSaveMoment();
+  const saveMoment = useSaveMoment();
   return (
-    <>
-      <IconButton label="Save Moment" icon={BookmarkPlus} size="large" onPress={() => saveMoment(getComposition())} />
-      {renameSheet}
-    </>
+    <IconButton label="Save Moment" icon={BookmarkPlus} size="large" onPress={() => saveMoment(getComposition())} />
   );
 }

@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
-
 import { NameSheet } from '@/components/ui/name-sheet';
+import { useOpenSheet } from '@/components/ui/sheet-host';
 import { showConfirmation } from '@/components/ui/toast';
 import type { Composition } from '@/features/canvas/utils/composition';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -9,32 +8,28 @@ import { useAdapters } from '@/services/adapters';
 import { useMomentStore } from '../stores/moment-store';
 import type { Moment } from '../utils/moment';
 
-interface SaveMomentAction {
-  saveMoment: (composition: Composition) => void;
-  /** The sheet behind the confirmation's Rename action. The caller renders it. */
-  renameSheet: ReactNode;
-}
-
-/** Saves under a generated name, with a haptic and a confirmation that offers Rename. */
-export function useSaveMoment(): SaveMomentAction {
+/** Returns a function that saves under a generated name, with a haptic and a confirmation that offers Rename. */
+export function useSaveMoment(): (composition: Composition) => void {
   const { haptics } = useAdapters();
   const momentStore = useMomentStore();
-  const [momentToRename, setMomentToRename] = useState<Moment | null>(null);
+  const openSheet = useOpenSheet();
+
+  function openRenameSheet({ id, name }: Moment): void {
+    openSheet((closeSheet) => (
+      <NameSheet
+        title="Rename"
+        initialName={name}
+        onSave={(text) => momentStore.renameMoment(id, text)}
+        onClose={closeSheet}
+      />
+    ));
+  }
 
   const saveAction = useAsyncAction(async (composition: Composition) => {
     const moment = await momentStore.saveMoment(composition);
     haptics.playLightImpact();
-    showConfirmation(`Saved “${moment.name}”`, { label: 'Rename', onPress: () => setMomentToRename(moment) });
+    showConfirmation(`Saved “${moment.name}”`, { label: 'Rename', onPress: () => openRenameSheet(moment) });
   }, "Couldn't save the Moment. Try again.");
 
-  const renameSheet = momentToRename && (
-    <NameSheet
-      title="Rename"
-      initialName={momentToRename.name}
-      onSave={(name) => momentStore.renameMoment(momentToRename.id, name)}
-      onClose={() => setMomentToRename(null)}
-    />
-  );
-
-  return { saveMoment: saveAction.run, renameSheet };
+  return saveAction.run;
 }

@@ -30,7 +30,7 @@ export function PaletteEditorSheet({ initialColors, ...formProps }: PaletteEdito
     >
       {(nameField) => (
         <View className={`gap-3 ${isShort ? 'flex-row' : 'flex-col'}`}>
-          <View className={`gap-3 ${isShort ? 'flex-1' : 'flex-none'}`}>
+          <View className={`gap-3 ${isShort ? 'flex-1' : ''}`}>
             {nameField}
             <ColorStopRow draft={draft} dispatch={dispatch} />
             <SelectedColorRow draft={draft} dispatch={dispatch} />

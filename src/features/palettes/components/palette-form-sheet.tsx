@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode 
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { NameField } from '@/components/ui/text-field';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { getNameError } from '@/utils/names';
@@ -46,7 +45,6 @@ export function PaletteFormSheet({
   children,
 }: PaletteFormSheetProps): ReactElement {
   const [name, setName] = useState(initialName);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const maxHeightFraction = useSheetHeightFraction(0.76);
   const hasChanges = hasEditedColors || name !== initialName;
   const saveAction = useAsyncAction(async () => {
@@ -61,38 +59,27 @@ export function PaletteFormSheet({
   }, [colors]);
 
   return (
-    <>
-      <Sheet
-        title={title}
-        onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
-        isDismissible={!hasChanges}
-        isContentDraggable={false}
-        hasScrim={false}
-        maxHeightFraction={maxHeightFraction}
-        footer={
-          <View className="flex-row gap-2">
-            {secondaryAction}
-            <Button
-              label="Save palette"
-              isDisabled={hasInvalidInput || getNameError(name) !== null}
-              isBusy={saveAction.isPending}
-              onPress={saveAction.run}
-              className="flex-1"
-            />
-          </View>
-        }
-      >
-        {children(<NameField value={name} onChangeText={setName} />)}
-      </Sheet>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="They haven't been saved yet."
-          confirmLabel="Discard"
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </>
+    <FormSheet
+      title={title}
+      onClose={onClose}
+      hasChanges={hasChanges}
+      isContentDraggable={false}
+      hasScrim={false}
+      maxHeightFraction={maxHeightFraction}
+      footer={
+        <View className="flex-row gap-2">
+          {secondaryAction}
+          <Button
+            label="Save palette"
+            isDisabled={hasInvalidInput || getNameError(name) !== null}
+            isBusy={saveAction.isPending}
+            onPress={saveAction.run}
+            className="flex-1"
+          />
+        </View>
+      }
+    >
+      {children(<NameField value={name} onChangeText={setName} />)}
+    </FormSheet>
   );
 }

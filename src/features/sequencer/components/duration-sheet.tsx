@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -31,7 +31,7 @@ export function DurationSheet({ keyframe, onSave, onClose }: DurationSheetProps)
   }, "Couldn't save the duration. Try again.");
 
   return (
-    <Sheet title="Duration" onClose={onClose} isDismissible={text === initialText}>
+    <FormSheet title="Duration" onClose={onClose} hasChanges={text !== initialText}>
       {/* The field and its action come first, where the keyboard cannot cover them in any window. */}
       <View className="flex-row items-start gap-2">
         <View className="flex-1 pt-0.5">
@@ -70,6 +70,6 @@ export function DurationSheet({ keyframe, onSave, onClose }: DurationSheetProps)
       <Text variant="detail" color="textSecondary">
         {`How long “${keyframe.moment.name}” takes to become the next keyframe, from ${MIN_DURATION_SEC} to ${MAX_DURATION_SEC} seconds.`}
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
 import { OverflowMenu, type MenuAction } from '@/components/ui/overflow-menu';
+import { useOpenSheet } from '@/components/ui/sheet-host';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { MomentThumbnail } from '@/features/moments/components/moment-thumbnail';
 import { useWindowLayout } from '@/hooks/use-window-layout';
@@ -52,13 +53,23 @@ export function KeyframeRow(props: KeyframeRowProps): ReactElement {
   const { keyframe, index, keyframeCount, playback, actions } = props;
   const { moment, startSec, durationSec } = keyframe;
   const { isNarrow } = useWindowLayout();
-  const [isDurationSheetOpen, setIsDurationSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
   const isPlaying = useStore(
     playback.playheadStore,
     ({ keyframeIndex }) => playback.isPlaying && keyframeIndex === index,
   );
   const statusText = isPlaying ? 'Playing' : `Starts at ${formatClockTime(startSec)}`;
   const menuActions = createMenuActions(props);
+
+  function openDurationSheet(): void {
+    openSheet((closeSheet) => (
+      <DurationSheet
+        keyframe={keyframe}
+        onSave={(nextDurationSec) => actions.setDuration(keyframe, nextDurationSec)}
+        onClose={closeSheet}
+      />
+    ));
+  }
 
   return (
     <View className="flex-row items-center rounded-card bg-surface" style={{ minHeight: MIN_ROW_HEIGHT }}>
@@ -91,7 +102,7 @@ export function KeyframeRow(props: KeyframeRowProps): ReactElement {
       <Pressable
         role="button"
         aria-label={`Duration of keyframe ${index + 1}: ${formatCount(durationSec, 'second')}`}
-        onPress={() => setIsDurationSheetOpen(true)}
+        onPress={openDurationSheet}
         className="min-h-touch-target min-w-touch-target justify-center active:opacity-pressed"
       >
         <View className={`items-center rounded-full bg-surface-raised py-2.5 ${isNarrow ? 'px-2' : 'px-3'}`}>
@@ -99,13 +110,6 @@ export function KeyframeRow(props: KeyframeRowProps): ReactElement {
         </View>
       </Pressable>
       <OverflowMenu name={`Keyframe ${index + 1}: ${moment.name}`} actions={menuActions} />
-      {isDurationSheetOpen && (
-        <DurationSheet
-          keyframe={keyframe}
-          onSave={(nextDurationSec) => actions.setDuration(keyframe, nextDurationSec)}
-          onClose={() => setIsDurationSheetOpen(false)}
-        />
-      )}
     </View>
   );
 }

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { ChipButton } from '@/components/ui/chip-button';
 import { AmbientButton } from '@/features/ambient/components/ambient-button';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 import { MomentPicker } from './moment-picker';
-import { SequenceButton } from './sequence-button';
 import { SequenceEditor } from './sequence-editor';
 import { SequencerEmptyState } from './sequencer-empty-state';
 import { SequencesSheet } from './sequences-sheet';
@@ -26,7 +26,12 @@ export function SequencerScreen(): ReactElement {
     </TabHeader>
   );
   const sequenceButton = sequence && (
-    <SequenceButton name={sequence.name} onPress={() => setOpenOverlay('sequences')} />
+    <ChipButton
+      label="Sequence"
+      value={sequence.name}
+      onPress={() => setOpenOverlay('sequences')}
+      className="max-w-full self-start"
+    />
   );
 
   return (

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { clampNumber } from '@/features/aurora/utils/interpolation';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
+import { createAdjustableProps } from '@/utils/accessibility';
 
 import { TimelineTrack } from './timeline-track';
 import type { Playback } from '../hooks/use-playback';
@@ -16,7 +17,6 @@ import type { PlayableSequence } from '../utils/resolve-sequence';
 /** Horizontal distance in points after which a touch scrubs, so that a vertical swipe still scrolls the page. */
 const DRAG_THRESHOLD = 4;
 const ACCESSIBILITY_STEP_COUNT = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TimelineScrubberProps {
   sequence: PlayableSequence;
@@ -50,8 +50,8 @@ export function TimelineScrubber({ sequence, playback }: TimelineScrubberProps):
     transform: [{ translateX: Math.min(timeSec.get() / durationSec, 1) * width }],
   }));
 
-  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    const stepSec = Math.ceil(durationSec / ACCESSIBILITY_STEP_COUNT) * (actionName === 'increment' ? 1 : -1);
+  function stepPlayhead(direction: number): void {
+    const stepSec = Math.ceil(durationSec / ACCESSIBILITY_STEP_COUNT) * direction;
     scheduleOnUI(() => {
       'worklet';
       seekToTime(clampNumber(timeSec.get() + stepSec, 0, durationSec));
@@ -59,15 +59,11 @@ export function TimelineScrubber({ sequence, playback }: TimelineScrubberProps):
   }
 
   const momentName = sequence.keyframes[keyframeIndex]?.moment.name ?? '';
+  const valueText = `${formatClockTime(wholeSeconds)} of ${formatClockTime(durationSec)}, ${momentName}`;
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label="Timeline"
-        aria-valuetext={`${formatClockTime(wholeSeconds)} of ${formatClockTime(durationSec)}, ${momentName}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+        {...createAdjustableProps('Timeline', valueText, stepPlayhead)}
         onLayout={handleLayout}
         collapsable={false}
         className="mx-1 h-touch-target justify-center"
