@@ -1,7 +1,7 @@
 import { createStore, del, get, set } from 'idb-keyval';
 
 import type { Adapters, Files, KeepAwake, Storage } from '@/services/adapters';
-import { formatHex } from '@/utils/format-hex';
+import { formatBytesAsHex } from '@/utils/format-bytes-as-hex';
 
 import { createBrowserFiles } from './browser-files';
 import { createBrowserMicrophone } from './browser-microphone';
@@ -40,7 +40,9 @@ export async function createBrowserAdapters(databaseName: string): Promise<Adapt
   return {
     storage: createBrowserStorage(databaseName),
     files,
-    hasher: { computeSha256: async (bytes) => formatHex(await crypto.subtle.digest('SHA-256', bytes as BufferSource)) },
+    hasher: {
+      computeSha256: async (bytes) => formatBytesAsHex(await crypto.subtle.digest('SHA-256', bytes as BufferSource)),
+    },
     sharing: { isAvailable: async () => true, shareFile: (path) => downloadFile(files, path) },
     photoLibrary: {
       requestAddPermission: async () => ({ granted: true, canAskAgain: true }),

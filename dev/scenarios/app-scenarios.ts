@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
 import type { Scenario } from './scenario';
+import { createFailedReadScenario } from './storage-faults';
 
 const LARGE_FONT_SCALE = 2;
 
@@ -27,6 +28,8 @@ export const APP_SCENARIOS: Record<string, Scenario> = {
     Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale: LARGE_FONT_SCALE });
     return adapters;
   },
+
+  'canvas-read-failure': createFailedReadScenario('canvas'),
 
   async 'corrupt-storage'(adapters) {
     await adapters.storage.set('polarglow.moments.0', '{"schemaVersion":1,"rec');

@@ -9,9 +9,9 @@ import { createUniqueName } from '@/utils/names';
 
 import { getSampleImage, writeSampleCapture, writeSampleKit } from './sample-items';
 import type { Scenario } from './scenario';
+import { createFailedReadScenario, createPendingReadScenario } from './storage-faults';
 
 const KIT_NAMES = ['Northbound', 'Blue hour', 'Late fire', 'Slow bloom', 'Polar night', 'First frost', 'Low tide'];
-const LIBRARY_KEY_PATTERN = /^polarglow\.(kits|captures)\./;
 
 /** `existingKits` are the ones that an earlier scenario stored. */
 type WriteSamples = (adapters: Adapters, existingKits: Kit[]) => Promise<{ kits?: Kit[]; captures?: Capture[] }>;
@@ -77,13 +77,6 @@ const writeUnreadableItems: WriteSamples = async (adapters) => {
   return { kits: [kit], captures: [capture] };
 };
 
-function replaceLibraryReads(readValue: () => Promise<string | null>): Scenario {
-  return async ({ storage, ...adapters }) => ({
-    ...adapters,
-    storage: { ...storage, get: (key) => (LIBRARY_KEY_PATTERN.test(key) ? readValue() : storage.get(key)) },
-  });
-}
-
 /** Adds marks to the performance timeline for the benchmark. Must be the last scenario, since it marks the launch. */
 const traceFileReads: Scenario = async ({ files, ...adapters }) => {
   performance.mark('launch');
@@ -99,11 +92,11 @@ export const LIBRARY_SCENARIOS: Record<string, Scenario> = {
   ...createSampleScenario('kit-limit', writeKitsUpToLimit),
   ...createSampleScenario('hash-mismatch', writeChangedItems),
   ...createSampleScenario('unreadable-file', writeUnreadableItems),
-  ...createSampleScenario('captures-50', async (adapters) => ({ captures: await writeCaptures(adapters, 50) })),
-  ...createSampleScenario('captures-500', async (adapters) => ({ captures: await writeCaptures(adapters, 500) })),
+  ...createSampleScenario('50-captures', async (adapters) => ({ captures: await writeCaptures(adapters, 50) })),
+  ...createSampleScenario('500-captures', async (adapters) => ({ captures: await writeCaptures(adapters, 500) })),
   'trace-reads': traceFileReads,
-  'library-loading': replaceLibraryReads(() => new Promise(() => undefined)),
-  'library-storage-error': replaceLibraryReads(() => Promise.reject(new Error('Simulated read failure.'))),
+  'library-loading': createPendingReadScenario('kits', 'captures'),
+  'library-storage-error': createFailedReadScenario('kits', 'captures'),
   'export-denied': async (adapters) => ({
     ...adapters,
     sharing: { ...adapters.sharing, isAvailable: async () => false },

@@ -4,6 +4,7 @@ import { MAX_KEYFRAME_COUNT } from '@/features/sequencer/utils/sequence';
 
 import { createSampleMoments, createSampleSequence } from './sample-moments';
 import type { Scenario } from './scenario';
+import { createFailedReadScenario } from './storage-faults';
 
 /** Fills only empty collections, so that edits survive a reload. */
 function createSampleScenario(momentCount: number, keyframeCount: number): Scenario {
@@ -23,14 +24,5 @@ export const MOMENT_SCENARIOS: Record<string, Scenario> = {
   '50-moments': createSampleScenario(50, 10),
   '500-moments': createSampleScenario(500, 200),
   'keyframe-limit': createSampleScenario(MAX_KEYFRAME_COUNT, MAX_KEYFRAME_COUNT),
-  'moments-read-failure': async (adapters) => ({
-    ...adapters,
-    storage: {
-      ...adapters.storage,
-      get: (key) =>
-        key.includes('.moments.')
-          ? Promise.reject(new Error(`Simulated failure to read ${key}.`))
-          : adapters.storage.get(key),
-    },
-  }),
+  'moments-read-failure': createFailedReadScenario('moments'),
 };

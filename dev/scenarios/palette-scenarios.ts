@@ -2,6 +2,7 @@ import { createPaletteStore } from '@/features/palettes/stores/palette-store';
 import type { Adapters } from '@/services/adapters';
 
 import type { Scenario } from './scenario';
+import { createFailedReadScenario } from './storage-faults';
 
 async function storeSamplePalettes(adapters: Adapters): Promise<Adapters> {
   const store = createPaletteStore(adapters);
@@ -16,16 +17,7 @@ async function storeSamplePalettes(adapters: Adapters): Promise<Adapters> {
 
 export const PALETTE_SCENARIOS: Record<string, Scenario> = {
   'sample-palettes': storeSamplePalettes,
-  'palette-read-failure': async (adapters) => ({
-    ...adapters,
-    storage: {
-      ...adapters.storage,
-      async get(key) {
-        if (key.startsWith('polarglow.palettes.')) throw new Error(`Simulated read failure of ${key}.`);
-        return adapters.storage.get(key);
-      },
-    },
-  }),
+  'palette-read-failure': createFailedReadScenario('palettes'),
   'microphone-denied': async (adapters) => ({
     ...adapters,
     microphone: { ...adapters.microphone, requestPermission: async () => ({ granted: false, canAskAgain: false }) },

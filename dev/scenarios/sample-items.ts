@@ -7,6 +7,7 @@ import { createRandomGenerator } from '@/features/aurora/utils/random';
 import { createScene } from '@/features/aurora/utils/scene';
 import { createRandomSceneParams } from '@/features/aurora/utils/scene-params';
 import { getCapturePath, getCaptureThumbnailPath, type Capture } from '@/features/captures/utils/capture';
+import { WIDE_SCENE_SIZE } from '@/features/kits/services/kit-source';
 import type { Kit, KitOutput } from '@/features/kits/utils/kit';
 import { FORMAT_SIZES, KIT_FORMATS, type KitFormat } from '@/features/kits/utils/kit-formats';
 import { getManifestPath, getOutputPath, getOutputThumbnailPath } from '@/features/kits/utils/kit-paths';
@@ -21,7 +22,6 @@ import type { Size } from '@/utils/geometry';
 const SKY_COUNT = 4;
 const KIT_SCALE = 1 / 4;
 const CAPTURE_SIZE: Size = { width: 260, height: 563 };
-const WIDE_SOURCE_SIZE: Size = { width: 5120, height: 2880 };
 
 interface SampleImage {
   png: Uint8Array;
@@ -65,7 +65,7 @@ export async function writeSampleKit(
     await files.write(path, png);
     await files.write(getOutputThumbnailPath(id, format), thumbnail);
     const sha256 = await hasher.computeSha256(png);
-    const scale = size.height / WIDE_SOURCE_SIZE.height;
+    const scale = size.height / WIDE_SCENE_SIZE.height;
     outputs.push({ format, ...size, path, bytes: png.length, sha256, upscaled: false, scale });
   }
   const kit: Kit = {
@@ -75,8 +75,8 @@ export async function writeSampleKit(
     cropX: 0.5,
     cropY: 0.5,
     sourceType: 'wide',
-    sourceWidth: WIDE_SOURCE_SIZE.width,
-    sourceHeight: WIDE_SOURCE_SIZE.height,
+    sourceWidth: WIDE_SCENE_SIZE.width,
+    sourceHeight: WIDE_SCENE_SIZE.height,
     status: 'verified',
     outputs,
     manifestPath: getManifestPath(id),

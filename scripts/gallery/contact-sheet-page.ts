@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { renderFrameImage } from '@/features/aurora/services/render-frame-image';
 import type { FrameState } from '@/features/aurora/utils/frame-state';
-import type { Size } from '@/features/aurora/utils/geometry';
+import type { Size } from '@/utils/geometry';
 
 const GAP = 6;
 

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 
 export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
-export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 /** The first page load waits for Metro to build the bundle. */
 const LAUNCH_TIMEOUT_MS = 300_000;

@@ -3,6 +3,7 @@ import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-
 import type { Size } from '@/utils/geometry';
 
 import type { Adapters } from './adapters';
+import { getImageSize } from './raster-image';
 
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 /** Length, type and CRC fields, 4 bytes each. */
@@ -37,7 +38,7 @@ export function decodePngSize(bytes: Uint8Array): Size | null {
   const data = Skia.Data.fromBytes(bytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
   try {
-    return image && isLastRowOpaque(image) ? { width: image.width(), height: image.height() } : null;
+    return image && isLastRowOpaque(image) ? getImageSize(image) : null;
   } finally {
     image?.dispose();
     data.dispose();

@@ -2,17 +2,17 @@ import { AppState } from 'react-native';
 
 /** Resolves once the app is not in the background, where iOS refuses GPU work, or once `signal` aborts. */
 export async function waitForForeground(signal?: AbortSignal): Promise<void> {
-  const isWaitOver = (): boolean => AppState.currentState !== 'background' || signal?.aborted === true;
-  if (isWaitOver()) return;
+  const shouldResume = (): boolean => AppState.currentState !== 'background' || signal?.aborted === true;
+  if (shouldResume()) return;
 
   await new Promise<void>((resolve) => {
-    const subscription = AppState.addEventListener('change', resolveIfOver);
-    signal?.addEventListener('abort', resolveIfOver);
+    const subscription = AppState.addEventListener('change', resolveIfReady);
+    signal?.addEventListener('abort', resolveIfReady);
 
-    function resolveIfOver(): void {
-      if (!isWaitOver()) return;
+    function resolveIfReady(): void {
+      if (!shouldResume()) return;
       subscription.remove();
-      signal?.removeEventListener('abort', resolveIfOver);
+      signal?.removeEventListener('abort', resolveIfReady);
       resolve();
     }
   });

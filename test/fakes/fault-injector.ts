@@ -47,5 +47,3 @@ export function createFaultInjector() {
     },
   };
 }
-
-export type FaultInjector = ReturnType<typeof createFaultInjector>;

@@ -10,4 +10,9 @@ export const TOURS: Tour[] = [
       await captureState('shuffled');
     },
   },
+  {
+    name: 'canvas-read-failure',
+    scenarios: ['canvas-read-failure'],
+    visitStates: ({ captureState }) => captureState('notice'),
+  },
 ];

@@ -19,7 +19,7 @@ export const TOURS: Tour[] = [
   createStateTour('empty', []),
   createStateTour('loading', ['library-loading']),
   createStateTour('error', ['library-storage-error']),
-  createStateTour('limit', ['kit-limit', 'captures-50']),
+  createStateTour('limit', ['kit-limit', '50-captures']),
   {
     name: 'library-delete-from-edit',
     scenarios: ['kit-limit'],

@@ -22,7 +22,7 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
 }: Confirmation & { onClose: () => void }): ReactElement {
-  const confirmation = useAsyncAction(async () => {
+  const confirmAction = useAsyncAction(async () => {
     await onConfirm();
     onClose();
   }, "That didn't work. Try again.");
@@ -35,8 +35,8 @@ export function ConfirmSheet({
         <Button
           label={confirmLabel}
           variant="danger"
-          isBusy={confirmation.isPending}
-          onPress={confirmation.run}
+          isBusy={confirmAction.isPending}
+          onPress={confirmAction.run}
           className="flex-1"
         />
       </View>

@@ -1,4 +1,3 @@
-import { SheetHost } from './sheet-host';
 import { useId, useLayoutEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -7,6 +6,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { durations } from '@/constants/design-tokens';
 import { createRequiredContext } from '@/utils/create-required-context';
 
+import { SheetHost } from './sheet-host';
 import { hideContextualToast } from './toast';
 
 /** Overlay content by id, in mount order. */

@@ -1,10 +1,10 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { clamp } from 'react-native-reanimated';
 
 import { colors, sizes } from '@/constants/design-tokens';
 import { createAdjustableProps } from '@/utils/accessibility';
+import { clampNumber } from '@/utils/clamp-number';
 
 import { COMPACT_FONT_SCALE, Text } from './text';
 
@@ -45,7 +45,7 @@ export function SliderRow({
 
   /** Android reports single-precision values, which can lie just outside the range. */
   function reportValue(rawValue: number): void {
-    onChange(clamp(Number(rawValue.toFixed(4)), min, max));
+    onChange(clampNumber(Number(rawValue.toFixed(4)), min, max));
   }
 
   function adjustValue(direction: number): void {

@@ -1,9 +1,9 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
-import { formatHex } from '@/utils/format-hex';
+import { formatBytesAsHex } from '@/utils/format-bytes-as-hex';
 
 import type { Hasher } from '../adapters';
 
 export const deviceHasher: Hasher = {
-  computeSha256: async (bytes) => formatHex(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource)),
+  computeSha256: async (bytes) => formatBytesAsHex(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource)),
 };

@@ -82,7 +82,7 @@ describe('useAuroraAnimation', () => {
 
   test('passes the elapsed time to onTick', () => {
     let elapsedSeconds = 0;
-    renderAnimation({ maxFrameRate: 30, onTick: (deltaSeconds) => (elapsedSeconds += deltaSeconds) });
+    renderAnimation({ maxFrameRate: 30, onTick: (deltaSec) => (elapsedSeconds += deltaSec) });
     elapsedSeconds = 0;
     runDisplay(1);
     expect(elapsedSeconds).toBeCloseTo(1, 1);

@@ -2,9 +2,10 @@ import { AlphaType, ColorType } from '@shopify/react-native-skia';
 
 import { renderFrameImage } from '@/features/aurora/services/render-frame-image';
 import { createFrameState, type FrameState } from '@/features/aurora/utils/frame-state';
-import type { FrameRegion, Size } from '@/features/aurora/utils/geometry';
+import type { FrameRegion } from '@/features/aurora/utils/geometry';
 import { createScene } from '@/features/aurora/utils/scene';
 import { DEFAULT_SCENE_PARAMS, type SceneParams } from '@/features/aurora/utils/scene-params';
+import type { Size } from '@/utils/geometry';
 
 export const BOREAL = ['#7dffb0', '#19e6a0', '#1aa6c4', '#7a4dff', '#e04fb8'];
 export const EMBER = ['#fff0a8', '#ffb03d', '#ff6238', '#d92a5a', '#7a2a9a'];

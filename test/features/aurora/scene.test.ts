@@ -25,8 +25,8 @@ const scenes = fc
   .tuple(fc.integer(), hexColors)
   .map(([seed, colors]) => createScene(createRandomSceneParams(createRandomGenerator(seed)), colors));
 
-function listNumbers({ colorRamp, composition, ...sliders }: Scene): number[] {
-  return [...Object.values(sliders), ...colorRamp, ...Object.values(composition)];
+function listNumbers({ colorRamp, traits, ...sliders }: Scene): number[] {
+  return [...Object.values(sliders), ...colorRamp, ...Object.values(traits)];
 }
 
 describe('scene parameters', () => {

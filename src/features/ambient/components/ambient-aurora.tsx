@@ -3,12 +3,12 @@ import { useWindowDimensions } from 'react-native';
 
 import { AuroraView } from '@/features/aurora/components/aurora-view';
 import type { AuroraAnimationOptions } from '@/features/aurora/hooks/use-aurora-animation';
-import type { Size } from '@/features/aurora/utils/geometry';
 import { useCompositionAnimation } from '@/features/canvas/hooks/use-composition-animation';
 import { useCanvasSettings } from '@/features/canvas/stores/canvas-store';
 import { useSequencePlayer } from '@/features/sequencer/hooks/use-sequence-player';
 import type { PlayableSequence } from '@/features/sequencer/utils/resolve-sequence';
 import { useSoundLevel } from '@/features/sound/hooks/use-sound-level';
+import type { Size } from '@/utils/geometry';
 
 /** Ambient runs for hours, so it draws half as often as the canvas. */
 const MAX_FRAME_RATE = 30;

@@ -3,10 +3,11 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { type DerivedValue, type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
+import type { Size } from '@/utils/geometry';
+
 import { getAuroraEffects } from '../services/aurora-effects';
 import { drawDetailLayer, drawLightLayer } from '../services/draw-layers';
 import type { FrameState } from '../utils/frame-state';
-import type { Size } from '../utils/geometry';
 import { computeLiveLayout, type LayerLayout } from '../utils/live-layout';
 
 /** Records `draw`, which works in pixels, for a canvas that works in points. */

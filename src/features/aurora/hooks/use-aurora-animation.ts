@@ -17,7 +17,7 @@ import { advanceTouchState, createTouchState, type TouchState } from '../utils/t
 
 const DEFAULT_MAX_FRAME_RATE = 60;
 /** After a stall the animation continues from where it was instead of jumping. */
-const MAX_DELTA_SECONDS = 0.25;
+const MAX_DELTA_SEC = 0.25;
 
 export interface AuroraAnimationOptions {
   scene: SharedValue<Scene> | DerivedValue<Scene>;
@@ -26,7 +26,7 @@ export interface AuroraAnimationOptions {
   /** From 0 (silence) to 1. */
   soundLevel?: SharedValue<number>;
   /** Worklet, called once per drawn frame while `isRunning` is true. */
-  onTick?: (deltaSeconds: number) => void;
+  onTick?: (deltaSec: number) => void;
 }
 
 export interface AuroraAnimation {
@@ -62,12 +62,12 @@ export function useAuroraAnimation({
         return;
       }
       pendingTimeMs.set(0);
-      const deltaSeconds = Math.min(elapsedMs / 1000, MAX_DELTA_SECONDS);
-      onTick?.(deltaSeconds);
-      touch.set(advanceTouchState(touch.get(), deltaSeconds));
+      const deltaSec = Math.min(elapsedMs / 1000, MAX_DELTA_SEC);
+      onTick?.(deltaSec);
+      touch.set(advanceTouchState(touch.get(), deltaSec));
       frame.set({
         scene: scene.get(),
-        phase: wrapPhase(frame.get().phase + scene.get().speed * deltaSeconds),
+        phase: wrapPhase(frame.get().phase + scene.get().speed * deltaSec),
         soundLevel: soundLevel?.get() ?? 0,
         touch: touch.get(),
       });

@@ -2,8 +2,10 @@ import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '@/utils/geometry';
+
 import type { AuroraAnimation } from './use-aurora-animation';
-import { convertToViewportPoint, type Size } from '../utils/geometry';
+import { convertToViewportPoint } from '../utils/geometry';
 import { addPulse, moveDrag, releaseDrag } from '../utils/touch-state';
 
 /** A touch that moves farther than this, in points, is a drag instead of a tap. */

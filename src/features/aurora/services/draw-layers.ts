@@ -54,7 +54,7 @@ export function drawLightLayer(
 /** Draws the stars and the terrain: translucent, sharp and constant for a scene. One canvas unit is one pixel. */
 export function drawDetailLayer(canvas: SkCanvas, effects: AuroraEffects, scene: Scene, projection: Projection): void {
   'worklet';
-  const terrainTop = scene.composition.rangeHeight + TERRAIN_MARGIN;
+  const terrainTop = scene.traits.rangeHeight + TERRAIN_MARGIN;
   const passes = [
     { effect: effects.stars, top: 1, bottom: MIN_STAR_Y },
     { effect: effects.terrain, top: terrainTop, bottom: -terrainTop / MIRROR_SCALE },

@@ -1,9 +1,11 @@
 import { AlphaType, ClipOp, ColorType, Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
+import type { Size } from '@/utils/geometry';
+
 import { getAuroraEffects } from './aurora-effects';
 import { drawDetailLayer, drawLightLayer } from './draw-layers';
 import type { FrameState } from '../utils/frame-state';
-import { createProjection, type FrameRegion, type Projection, type Rectangle, type Size } from '../utils/geometry';
+import { createProjection, type FrameRegion, type Projection, type Rectangle } from '../utils/geometry';
 
 /** Tiles bound the GPU memory and the duration of each GPU submission, whatever the output size. */
 const TILE_SIZE = 1024;

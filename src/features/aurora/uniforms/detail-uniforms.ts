@@ -1,19 +1,20 @@
 import type { Uniforms } from '@shopify/react-native-skia';
 
+import { clampNumber } from '@/utils/clamp-number';
+
 import { computeAmbientLight } from './ambient-light';
-import { clampNumber } from '../utils/interpolation';
 import type { Scene } from '../utils/scene';
 
 /** Returns the uniforms of the star and terrain shaders. */
 export function createDetailUniforms(scene: Scene): Uniforms {
   'worklet';
-  const { composition } = scene;
+  const { traits } = scene;
   return {
-    ...composition,
+    ...traits,
     ...computeAmbientLight(scene),
-    terrainPhase: [composition.peakPhase, composition.shoulderPhase, composition.ridgePhase, composition.reliefPhase],
-    bayEdges: [composition.bayLeft, composition.bayRight],
+    terrainPhase: [traits.peakPhase, traits.shoulderPhase, traits.ridgePhase, traits.reliefPhase],
+    bayEdges: [traits.bayLeft, traits.bayRight],
     // The light comes from the side on which the bands are highest.
-    lightDirection: clampNumber(3 * composition.tilt, -0.9, 0.9),
+    lightDirection: clampNumber(3 * traits.tilt, -0.9, 0.9),
   };
 }

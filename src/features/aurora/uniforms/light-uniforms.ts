@@ -6,10 +6,10 @@ import { CENTER_Y, SHORELINE_OFFSET, ZENITH_OFFSET } from '../shaders/band-field
 import { NOISE_PERIOD } from '../shaders/common';
 import { STEP_SIZE } from '../shaders/curtains';
 import { getLinearColor, RAMP_STOP_COUNT } from '../utils/color-ramp';
-import type { Composition } from '../utils/composition';
 import type { FrameState } from '../utils/frame-state';
 import { getCyclePosition } from '../utils/phase';
 import { getShorelineY, type Scene } from '../utils/scene';
+import type { SeedTraits } from '../utils/seed-traits';
 
 /** The height of the sky, in viewport units, for which the compositions are designed. */
 const REFERENCE_SKY_HEIGHT = 0.77;
@@ -17,7 +17,7 @@ const PLEAT_FREQUENCY = 13;
 /** A step finds one band only, so the field must change by less than the distance between two bands. */
 const MAX_FIELD_CHANGE_PER_STEP = 0.78;
 
-function createProjectionUniforms({ zenithX, zenithY }: Composition): Uniforms {
+function createProjectionUniforms({ zenithX, zenithY }: SeedTraits): Uniforms {
   'worklet';
   const centerDistance = Math.hypot(zenithX, zenithY - CENTER_Y);
   return {
@@ -28,28 +28,28 @@ function createProjectionUniforms({ zenithX, zenithY }: Composition): Uniforms {
   };
 }
 
-function createFieldUniforms({ composition, bands, turbulence }: Scene): Uniforms {
+function createFieldUniforms({ traits, bands, turbulence }: Scene): Uniforms {
   'worklet';
-  const foldSteepness = composition.foldSteepness * (0.6 + 0.7 * turbulence);
+  const foldSteepness = traits.foldSteepness * (0.6 + 0.7 * turbulence);
   const pleatSteepness = 0.06 + 0.8 * turbulence;
   const maxBandDensity = MAX_FIELD_CHANGE_PER_STEP / (STEP_SIZE * (1 + foldSteepness + pleatSteepness));
-  const waveFrequency = [composition.foldFrequency, PLEAT_FREQUENCY, 3.1, 4.3];
+  const waveFrequency = [traits.foldFrequency, PLEAT_FREQUENCY, 3.1, 4.3];
   return {
     bands,
-    bandDensity: Math.min((1.2 + 0.29 * bands) / composition.bandSpacing, maxBandDensity),
+    bandDensity: Math.min((1.2 + 0.29 * bands) / traits.bandSpacing, maxBandDensity),
     flutterAmplitude: 0.02 * turbulence,
-    driftFrequency: [composition.swellFrequency, 7.7, 17, 43],
-    waveAmplitude: [foldSteepness / composition.foldFrequency, pleatSteepness / PLEAT_FREQUENCY],
+    driftFrequency: [traits.swellFrequency, 7.7, 17, 43],
+    waveAmplitude: [foldSteepness / traits.foldFrequency, pleatSteepness / PLEAT_FREQUENCY],
     waveFrequency,
-    waveShear: [composition.foldShear, composition.pleatShear, 4.5, -3],
+    waveShear: [traits.foldShear, traits.pleatShear, 4.5, -3],
     waveRecurrence: waveFrequency.map((frequency) => 2 * Math.cos(frequency * STEP_SIZE)),
   };
 }
 
 /** Time reaches the shaders only as angles and noise offsets that are wrapped here, in double precision. */
-function createMotionUniforms(composition: Composition, phase: number): Uniforms {
+function createMotionUniforms(traits: SeedTraits, phase: number): Uniforms {
   'worklet';
-  const { swellPhase, foldPhase, pleatPhase, activityPhase } = composition;
+  const { swellPhase, foldPhase, pleatPhase, activityPhase } = traits;
   const getAngle = (cycleSeconds: number): number => 2 * Math.PI * getCyclePosition(phase, cycleSeconds);
   const getScroll = (cellsPerSecond: number): number =>
     NOISE_PERIOD * getCyclePosition(phase, NOISE_PERIOD / cellsPerSecond);
@@ -73,16 +73,16 @@ function createMotionUniforms(composition: Composition, phase: number): Uniforms
 
 function createEmissionUniforms(scene: Scene, soundLevel: number): Uniforms {
   'worklet';
-  const { composition, bands, brightness, turbulence, colorRamp } = scene;
+  const { traits, bands, brightness, turbulence, colorRamp } = scene;
   const ramp = Array.from({ length: RAMP_STOP_COUNT }, (_, stopIndex) => getLinearColor(colorRamp, stopIndex));
   // Brightness spans three stops of exposure. More bands are each shorter and dimmer, so that they stay distinct.
-  const exposure = 0.66 * composition.gain * 2 ** (3 * brightness) * bands ** -0.25;
+  const exposure = 0.66 * traits.gain * 2 ** (3 * brightness) * bands ** -0.25;
   return {
     ramp,
     glowColor: getLinearColor(colorRamp, 3),
     exposure: exposure * (1 + 1.1 * soundLevel),
-    curtainHeight: composition.curtainHeight * (1.14 - 0.05 * bands) * (1 + 0.65 * soundLevel),
-    rayContrast: composition.rayContrast * (0.8 + 0.4 * turbulence) * (1 + 0.25 * soundLevel),
+    curtainHeight: traits.curtainHeight * (1.14 - 0.05 * bands) * (1 + 0.65 * soundLevel),
+    rayContrast: traits.rayContrast * (0.8 + 0.4 * turbulence) * (1 + 0.25 * soundLevel),
   };
 }
 
@@ -91,11 +91,11 @@ export function createLightUniforms({ scene, phase, soundLevel, touch }: FrameSt
   'worklet';
   const shorelineY = getShorelineY(scene);
   return {
-    ...scene.composition,
+    ...scene.traits,
     ...computeAmbientLight(scene),
-    ...createProjectionUniforms(scene.composition),
+    ...createProjectionUniforms(scene.traits),
     ...createFieldUniforms(scene),
-    ...createMotionUniforms(scene.composition, phase),
+    ...createMotionUniforms(scene.traits, phase),
     ...createEmissionUniforms(scene, soundLevel),
     ...createTouchUniforms(touch, shorelineY),
     skyScale: REFERENCE_SKY_HEIGHT / (1 - shorelineY),

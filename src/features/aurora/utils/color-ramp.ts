@@ -1,6 +1,8 @@
 import { clampChroma, converter, fixupHueShorter, interpolate, type Lrgb, type Oklch, samples } from 'culori';
 
-import { clampNumber, mixNumbers } from './interpolation';
+import { clampNumber } from '@/utils/clamp-number';
+
+import { mixNumbers } from './interpolation';
 
 /**
  * The lowest relative luminance of each stop. The first stops color the brightest light; if they were darker than

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/utils/clamp-number';
 /** Linear interpolation that returns exactly `from` at progress 0 and exactly `to` at progress 1. */
 export function mixNumbers(from: number, to: number, progress: number): number {
   'worklet';
@@ -8,11 +9,6 @@ export function mixNumbers(from: number, to: number, progress: number): number {
 export function mixArrays(from: readonly number[], to: readonly number[], progress: number): number[] {
   'worklet';
   return from.map((value, index) => mixNumbers(value, to[index] ?? value, progress));
-}
-
-export function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
 }
 
 /** The Hermite step of shading languages: 0 at `start`, 1 at `end`, with zero slope at both. */

@@ -1,4 +1,6 @@
-import { createProjection, type Projection, type Size } from './geometry';
+import type { Size } from '@/utils/geometry';
+
+import { createProjection, type Projection } from './geometry';
 
 /** The light layer has about this many pixels on any display. A smaller view is drawn at its own resolution. */
 export const LIGHT_PIXEL_BUDGET = 420_000;

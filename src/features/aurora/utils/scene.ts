@@ -1,7 +1,7 @@
 import { createColorRamp } from './color-ramp';
-import { blendCompositions, type Composition, createComposition } from './composition';
 import { mixArrays, mixNumbers } from './interpolation';
 import type { SceneParams } from './scene-params';
+import { blendSeedTraits, type SeedTraits, createSeedTraits } from './seed-traits';
 
 /** Everything that determines the picture apart from time, touch and sound. Plain and serializable. */
 export interface Scene {
@@ -12,14 +12,14 @@ export interface Scene {
   brightness: number;
   horizon: number;
   colorRamp: number[];
-  composition: Composition;
+  traits: SeedTraits;
 }
 
 /** `hexColors` holds 2–8 colors, lowest altitude first. Runs on the JS thread. */
 export function createScene(params: SceneParams, hexColors: readonly string[]): Scene {
   const { speed, bands, turbulence, brightness, horizon, seed } = params;
-  const composition = createComposition(seed);
-  return { speed, bands, turbulence, brightness, horizon, colorRamp: createColorRamp(hexColors), composition };
+  const traits = createSeedTraits(seed);
+  return { speed, bands, turbulence, brightness, horizon, colorRamp: createColorRamp(hexColors), traits };
 }
 
 /** Returns `from` at progress 0 and `to` at progress 1. The result can be the input of another blend. */
@@ -32,7 +32,7 @@ export function blendScenes(from: Scene, to: Scene, progress: number): Scene {
     brightness: mixNumbers(from.brightness, to.brightness, progress),
     horizon: mixNumbers(from.horizon, to.horizon, progress),
     colorRamp: mixArrays(from.colorRamp, to.colorRamp, progress),
-    composition: blendCompositions(from.composition, to.composition, progress),
+    traits: blendSeedTraits(from.traits, to.traits, progress),
   };
 }
 

@@ -55,17 +55,17 @@ export function addPulse(touch: TouchState, point: Point): TouchState {
   return { ...touch, pulses: [...touch.pulses, { ...point, ageSeconds: 0 }].slice(-MAX_PULSE_COUNT) };
 }
 
-export function advanceTouchState(touch: TouchState, deltaSeconds: number): TouchState {
+export function advanceTouchState(touch: TouchState, deltaSec: number): TouchState {
   'worklet';
   return {
     drags: touch.drags
       .map((drag) => {
-        const decay = Math.exp(-deltaSeconds / (drag.isHeld ? HELD_DECAY_SECONDS : RELEASED_DECAY_SECONDS));
+        const decay = Math.exp(-deltaSec / (drag.isHeld ? HELD_DECAY_SECONDS : RELEASED_DECAY_SECONDS));
         return { ...drag, offsetX: drag.offsetX * decay, offsetY: drag.offsetY * decay };
       })
       .filter((drag) => drag.isHeld || Math.hypot(drag.offsetX, drag.offsetY) > MIN_DRAG_OFFSET),
     pulses: touch.pulses
-      .map((pulse) => ({ ...pulse, ageSeconds: pulse.ageSeconds + deltaSeconds }))
+      .map((pulse) => ({ ...pulse, ageSeconds: pulse.ageSeconds + deltaSec }))
       .filter((pulse) => pulse.ageSeconds < PULSE_DURATION_SECONDS),
   };
 }

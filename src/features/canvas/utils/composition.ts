@@ -9,7 +9,6 @@ const canvasParamsSchema = sceneParamsSchema.extend({ paletteId: z.string() });
 /** Everything that restores a picture. `colors` is a copy, so the picture outlives changes to its palette. */
 export const compositionSchema = z.object({ params: canvasParamsSchema, colors: colorsSchema, phase: z.number() });
 
-export type CanvasParams = z.infer<typeof canvasParamsSchema>;
 export type Composition = z.infer<typeof compositionSchema>;
 
 export const DEFAULT_COMPOSITION: Composition = {

@@ -2,6 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Adapters } from '@/services/adapters';
 import { verifyWrittenPng } from '@/services/png-verification';
+import { getImageSize } from '@/services/raster-image';
 import { TEMP_DIRECTORY } from '@/services/temp-directory';
 import { encodeThumbnail } from '@/services/thumbnails';
 import { createId } from '@/utils/create-id';
@@ -16,7 +17,7 @@ export async function saveCapture(adapters: Adapters, captureStore: CaptureStore
   const { files } = adapters;
   const id = createId();
   const createdAt = new Date().toISOString();
-  const size = { width: image.width(), height: image.height() };
+  const size = getImageSize(image);
   const tempPath = `${TEMP_DIRECTORY}/${id}${CAPTURE_EXTENSION}`;
   const path = getCapturePath(id);
   const thumbnailPath = getCaptureThumbnailPath(id);

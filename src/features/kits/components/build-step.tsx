@@ -10,12 +10,13 @@ import { STANDARD_TIMING } from '@/components/ui/motion';
 import { colors } from '@/constants/design-tokens';
 
 import { FormatMosaic } from './format-mosaic';
-import { FormatTable, type FormatStatus } from './format-table';
+import { FormatTable } from './format-table';
 import { KitDetailLayout } from './kit-detail-layout';
 import { CroppedImage } from './source-image';
 import type { ActiveBuild } from '../hooks/use-kit-build';
 import type { KitEditor } from '../hooks/use-kit-editor';
 import type { BuildProgress } from '../services/build-kit';
+import type { FormatStatus } from '../utils/kit-description';
 import { FORMAT_SIZES, KIT_FORMATS, type KitFormat } from '../utils/kit-formats';
 
 type BuildStatus = Extract<FormatStatus, 'waiting' | 'rendering' | 'checking' | 'verified'>;

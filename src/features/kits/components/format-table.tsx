@@ -10,13 +10,13 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { colors, type ColorToken } from '@/constants/design-tokens';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { UNREADABLE_LABEL } from '@/services/file-status';
 import { formatDimensions } from '@/utils/format';
 import { formatByteSize } from '@/utils/format-byte-size';
 import type { Size } from '@/utils/geometry';
 
+import type { FormatStatus } from '../utils/kit-description';
 import { FORMAT_LABELS, type KitFormat } from '../utils/kit-formats';
-
-export type FormatStatus = 'waiting' | 'rendering' | 'checking' | 'verified' | 'changed' | 'unreadable';
 
 const STATUS_STYLES: Record<FormatStatus, { label: string; color: ColorToken; icon?: LucideIcon; isBusy?: true }> = {
   waiting: { label: 'Waiting', color: 'textSecondary' },
@@ -24,7 +24,7 @@ const STATUS_STYLES: Record<FormatStatus, { label: string; color: ColorToken; ic
   checking: { label: 'Checking', color: 'textPrimary', isBusy: true },
   verified: { label: 'Verified', color: 'success', icon: ShieldCheck },
   changed: { label: 'Changed', color: 'warning', icon: TriangleAlert },
-  unreadable: { label: "Can't read", color: 'danger', icon: FileX },
+  unreadable: { label: UNREADABLE_LABEL, color: 'danger', icon: FileX },
 };
 
 export function StatusLabel({ status }: { status: FormatStatus }): ReactElement {

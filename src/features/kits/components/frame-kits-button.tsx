@@ -21,9 +21,9 @@ export function FrameKitsButton({ getFrame }: { getFrame: () => FrameState }): R
   const navigation = useNavigation();
   const { setSession } = useEditSession();
   const pixelSize = useNativePixelSize();
-  const hasRoomForIcon = useWindowLayout().width >= MIN_WINDOW_WIDTH_FOR_ICON;
+  const isIconVisible = useWindowLayout().width >= MIN_WINDOW_WIDTH_FOR_ICON;
 
-  const opening = useAsyncAction(async () => {
+  const openAction = useAsyncAction(async () => {
     const frame = getFrame();
     await yieldToEventLoop();
     await waitForForeground();
@@ -34,9 +34,9 @@ export function FrameKitsButton({ getFrame }: { getFrame: () => FrameState }): R
   return (
     <Button
       label="Frame Kits"
-      icon={hasRoomForIcon ? Layers : undefined}
-      isBusy={opening.isPending && hasRoomForIcon}
-      onPress={opening.run}
+      icon={isIconVisible ? Layers : undefined}
+      isBusy={openAction.isPending && isIconVisible}
+      onPress={openAction.run}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampNumber } from '@/utils/clamp-number';
 import type { Size } from '@/utils/geometry';
 
 import type { KitEditor } from './use-kit-editor';
@@ -26,8 +26,8 @@ export function useCropGesture({ draft, preview, liveCrop, setCrop }: KitEditor,
       'worklet';
       const { x, y } = liveCrop.get();
       liveCrop.set({
-        x: travelX > 0 ? clamp(x - changeX / travelX, 0, 1) : x,
-        y: travelY > 0 ? clamp(y - changeY / travelY, 0, 1) : y,
+        x: travelX > 0 ? clampNumber(x - changeX / travelX, 0, 1) : x,
+        y: travelY > 0 ? clampNumber(y - changeY / travelY, 0, 1) : y,
       });
     })
     .onEnd(() => {

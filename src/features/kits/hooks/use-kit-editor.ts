@@ -63,7 +63,7 @@ export function useKitEditor(session: EditSession): KitEditor {
     updateDraft({ crop });
   }
 
-  const sourceSelection = useAsyncAction(async (sourceType: SourceType) => {
+  const selectSourceAction = useAsyncAction(async (sourceType: SourceType) => {
     if (sourceType === 'wide' && !widePreview) {
       await yieldToEventLoop();
       await waitForForeground();
@@ -81,6 +81,6 @@ export function useKitEditor(session: EditSession): KitEditor {
     preview: isWide ? widePreview : session.preview,
     updateDraft,
     setCrop,
-    selectSource: sourceSelection.run,
+    selectSource: selectSourceAction.run,
   };
 }

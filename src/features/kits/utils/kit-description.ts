@@ -3,7 +3,8 @@ import { formatDay } from '@/utils/format';
 
 import type { Kit } from './kit';
 import { FORMAT_LABELS } from './kit-formats';
-import type { FormatStatus } from '../components/format-table';
+
+export type FormatStatus = 'waiting' | 'rendering' | 'checking' | 'verified' | 'changed' | 'unreadable';
 
 /** "Today · Phone, Square, Desktop". */
 export function formatKitDetails({ createdAt, outputs }: Kit): string {

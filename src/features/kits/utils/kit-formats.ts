@@ -11,3 +11,7 @@ export const FORMAT_SIZES: Record<KitFormat, Size> = {
 };
 
 export const FORMAT_LABELS: Record<KitFormat, string> = { phone: 'Phone', square: 'Square', desktop: 'Desktop' };
+
+export function getAspectRatio(format: KitFormat): number {
+  return FORMAT_SIZES[format].width / FORMAT_SIZES[format].height;
+}

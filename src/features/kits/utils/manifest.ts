@@ -11,7 +11,7 @@ const MANIFEST_SCHEMA_VERSION = 1;
 export const VERIFICATION_NOTE =
   'Verification covers dimensions and bytes only. It makes no claim about print colour, display appearance or authorship.';
 
-export const manifestSchema = z.strictObject({
+const manifestSchema = z.strictObject({
   schemaVersion: z.literal(MANIFEST_SCHEMA_VERSION),
   kitName: nameSchema,
   createdAt: z.iso.datetime(),
@@ -23,7 +23,7 @@ export const manifestSchema = z.strictObject({
 
 export type Manifest = z.infer<typeof manifestSchema>;
 
-export function createManifest(kit: Kit): Manifest {
+function createManifest(kit: Kit): Manifest {
   return {
     schemaVersion: MANIFEST_SCHEMA_VERSION,
     kitName: kit.name,

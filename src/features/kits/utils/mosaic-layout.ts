@@ -1,15 +1,11 @@
 import type { Size } from '@/utils/geometry';
 
-import { FORMAT_SIZES, type KitFormat } from './kit-formats';
+import { getAspectRatio, type KitFormat } from './kit-formats';
 
 export interface MosaicTile extends Size {
   format: KitFormat;
   left: number;
   top: number;
-}
-
-function getAspectRatio(format: KitFormat): number {
-  return FORMAT_SIZES[format].width / FORMAT_SIZES[format].height;
 }
 
 function sumValues(values: number[]): number {

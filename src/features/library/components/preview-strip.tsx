@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FORMAT_SIZES, KIT_FORMATS, type KitFormat } from '@/features/kits/utils/kit-formats';
-
-const getAspectRatio = (format: KitFormat): number => FORMAT_SIZES[format].width / FORMAT_SIZES[format].height;
+import { getAspectRatio, KIT_FORMATS, type KitFormat } from '@/features/kits/utils/kit-formats';
 
 const STRIP_ASPECT_RATIO = KIT_FORMATS.reduce((sum, format) => sum + getAspectRatio(format), 0);
 

@@ -5,9 +5,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
-import { clampNumber } from '@/features/aurora/utils/interpolation';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { createAdjustableProps } from '@/utils/accessibility';
+import { clampNumber } from '@/utils/clamp-number';
 
 import { TimelineTrack } from './timeline-track';
 import type { Playback } from '../hooks/use-playback';
@@ -26,7 +26,7 @@ interface TimelineScrubberProps {
 /** The timeline with its playhead, which follows a drag or a tap on the UI thread. */
 export function TimelineScrubber({ sequence, playback }: TimelineScrubberProps): ReactElement {
   const { timeSec, isScrubbing, seekToTime } = playback.player;
-  const { wholeSeconds, keyframeIndex } = useStore(playback.playheadStore);
+  const { wholeSec, keyframeIndex } = useStore(playback.playheadStore);
   const [size, handleLayout] = useMeasuredSize();
   const width = size?.width ?? 1;
   const { durationSec } = sequence;
@@ -59,7 +59,7 @@ export function TimelineScrubber({ sequence, playback }: TimelineScrubberProps):
   }
 
   const momentName = sequence.keyframes[keyframeIndex]?.moment.name ?? '';
-  const valueText = `${formatClockTime(wholeSeconds)} of ${formatClockTime(durationSec)}, ${momentName}`;
+  const valueText = `${formatClockTime(wholeSec)} of ${formatClockTime(durationSec)}, ${momentName}`;
   return (
     <GestureDetector gesture={gesture}>
       <View

@@ -14,11 +14,11 @@ import { formatClockTime } from '../utils/duration-text';
 import type { PlayableSequence } from '../utils/resolve-sequence';
 
 function TimeReadout({ store, durationSec }: { store: PlayheadStore; durationSec: number }): ReactElement {
-  const wholeSeconds = useStore(store, (playhead) => playhead.wholeSeconds);
+  const wholeSec = useStore(store, (playhead) => playhead.wholeSec);
   // The timeline announces the same values.
   return (
     <Text aria-hidden variant="mono" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="flex-1">
-      {formatClockTime(wholeSeconds)}
+      {formatClockTime(wholeSec)}
       <Text variant="mono" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {` / ${formatClockTime(durationSec)}`}
       </Text>

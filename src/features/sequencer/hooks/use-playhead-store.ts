@@ -10,7 +10,7 @@ import { findSegmentIndex } from '../utils/timeline';
 const MIN_UPDATE_INTERVAL_MS = 250;
 
 interface Playhead {
-  wholeSeconds: number;
+  wholeSec: number;
   keyframeIndex: number;
 }
 
@@ -18,8 +18,8 @@ export type PlayheadStore = StoreApi<Playhead>;
 
 /** Mirrors the playhead to React when its whole second or its keyframe changes. Only subscribers render again. */
 export function usePlayheadStore({ timeline, timeSec }: SequencePlayer): PlayheadStore {
-  const [store] = useState(() => createStore<Playhead>(() => ({ wholeSeconds: 0, keyframeIndex: 0 })));
-  const publishedPlayhead = useSharedValue<Playhead>({ wholeSeconds: 0, keyframeIndex: 0 });
+  const [store] = useState(() => createStore<Playhead>(() => ({ wholeSec: 0, keyframeIndex: 0 })));
+  const publishedPlayhead = useSharedValue<Playhead>({ wholeSec: 0, keyframeIndex: 0 });
   const isThrottled = useSharedValue(false);
   const publishPlayhead = useCallback((playhead: Playhead) => store.setState(playhead), [store]);
 
@@ -27,10 +27,10 @@ export function usePlayheadStore({ timeline, timeSec }: SequencePlayer): Playhea
     () =>
       isThrottled.get()
         ? null
-        : { wholeSeconds: Math.floor(timeSec.get()), keyframeIndex: findSegmentIndex(timeline.get(), timeSec.get()) },
+        : { wholeSec: Math.floor(timeSec.get()), keyframeIndex: findSegmentIndex(timeline.get(), timeSec.get()) },
     (playhead) => {
-      const { wholeSeconds, keyframeIndex } = publishedPlayhead.get();
-      if (!playhead || (playhead.wholeSeconds === wholeSeconds && playhead.keyframeIndex === keyframeIndex)) return;
+      const { wholeSec, keyframeIndex } = publishedPlayhead.get();
+      if (!playhead || (playhead.wholeSec === wholeSec && playhead.keyframeIndex === keyframeIndex)) return;
       publishedPlayhead.set(playhead);
       scheduleOnRN(publishPlayhead, playhead);
       isThrottled.set(true);

@@ -67,11 +67,11 @@ export function useSequencePlayer(
   );
 
   const advanceTime = useCallback(
-    (deltaSeconds: number) => {
+    (deltaSec: number) => {
       'worklet';
       const { segments, durationSec } = timeline.get();
       if (segments.length === 0 || isScrubbing.get()) return;
-      timeSec.set(normalizeTime(timeline.get(), timeSec.get() + deltaSeconds));
+      timeSec.set(normalizeTime(timeline.get(), timeSec.get() + deltaSec));
       if (onEnd && timeSec.get() === durationSec) scheduleOnRN(onEnd);
     },
     [isScrubbing, onEnd, timeSec, timeline],

@@ -1,5 +1,6 @@
-import { clampNumber, computeSmoothStep } from '@/features/aurora/utils/interpolation';
+import { computeSmoothStep } from '@/features/aurora/utils/interpolation';
 import { blendScenes, type Scene } from '@/features/aurora/utils/scene';
+import { clampNumber } from '@/utils/clamp-number';
 
 import type { ResolvedSequence } from './resolve-sequence';
 

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/utils/clamp-number';
 export const READING_INTERVAL_MS = 50;
 
 /** The level is relative to the readings of this period, so it adapts to a quiet or a loud room. */
@@ -25,7 +26,7 @@ function normalizeReading(decibels: number, recentReadings: readonly number[]): 
     sortedReadings[Math.floor(quantile * sortedReadings.length)] ?? decibels;
   const floor = getQuantile(FLOOR_QUANTILE) + NOISE_MARGIN_DECIBELS;
   const range = Math.max(getQuantile(CEILING_QUANTILE) - floor, MIN_RANGE_DECIBELS);
-  return Math.min(Math.max((decibels - floor) / range, 0), 1);
+  return clampNumber((decibels - floor) / range, 0, 1);
 }
 
 /**

@@ -55,10 +55,10 @@ const BASE_RANGES = {
 } satisfies Record<string, Range>;
 
 /** The numbers that a seed stands for. The picture is continuous in each of them. */
-export type Composition = Record<keyof typeof BASE_RANGES, number>;
+export type SeedTraits = Record<keyof typeof BASE_RANGES, number>;
 
 /** Each form overrides some of `BASE_RANGES`. */
-const FORMS: Record<string, Partial<Record<keyof Composition, Range>>> = {
+const FORMS: Record<string, Partial<Record<keyof SeedTraits, Range>>> = {
   arc: {
     tilt: [0.6, 1.3],
     arch: [2.5, 4],
@@ -122,25 +122,25 @@ const FORMS: Record<string, Partial<Record<keyof Composition, Range>>> = {
   },
 };
 
-export function createComposition(seed: number): Composition {
+export function createSeedTraits(seed: number): SeedTraits {
   const getRandom = createRandomGenerator(seed);
   const forms = Object.values(FORMS);
   const ranges = { ...BASE_RANGES, ...forms[Math.floor(getRandom() * forms.length)] };
   const direction = getRandom() < 0.5 ? -1 : 1;
   const entries = Object.entries(ranges).map(([name, [min, max]]) => [name, mixNumbers(min, max, getRandom())]);
-  const composition = Object.fromEntries(entries) as Composition;
+  const traits = Object.fromEntries(entries) as SeedTraits;
   return {
-    ...composition,
-    tilt: composition.tilt * direction,
-    foldShear: composition.foldShear * direction,
-    pleatShear: composition.pleatShear * direction,
+    ...traits,
+    tilt: traits.tilt * direction,
+    foldShear: traits.foldShear * direction,
+    pleatShear: traits.pleatShear * direction,
   };
 }
 
-export function blendCompositions(from: Composition, to: Composition, progress: number): Composition {
+export function blendSeedTraits(from: SeedTraits, to: SeedTraits, progress: number): SeedTraits {
   'worklet';
   const blended = { ...from };
-  for (const name of Object.keys(from) as (keyof Composition)[]) {
+  for (const name of Object.keys(from) as (keyof SeedTraits)[]) {
     blended[name] = mixNumbers(from[name], to[name], progress);
   }
   return blended;
