@@ -2,6 +2,8 @@
 
 export const colors = {
   background: '#07080b',
+  backgroundFade: 'rgba(7, 8, 11, 0.8)',
+  backgroundClear: 'rgba(7, 8, 11, 0)',
   surface: '#15171c',
   surfaceRaised: '#25272e',
   surfaceSelected: '#34373f',

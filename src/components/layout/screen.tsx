@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, useContext, useId, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
@@ -27,6 +28,19 @@ function PageTint(): ReactElement {
   );
 }
 
+/** Darkens a list where it scrolls under the tab bar, so that its text does not show through the labels. */
+function BottomFade({ height }: { height: number }): ReactElement {
+  return (
+    <View className="pointer-events-none absolute inset-x-0 bottom-0" style={{ height }}>
+      <LinearGradient
+        colors={[colors.backgroundClear, colors.backgroundFade]}
+        locations={[0, 0.35]}
+        style={{ flex: 1 }}
+      />
+    </View>
+  );
+}
+
 interface ScreenProps extends PropsWithChildren {
   /**
    * Where the content ends: above the home indicator, above the tab bar, or at the window edge. With `edge`, a list
@@ -48,6 +62,7 @@ export function Screen({ bottom = 'safeArea', children }: ScreenProps): ReactEle
       >
         {children}
       </View>
+      {bottom === 'edge' && <BottomFade height={tabBarInset} />}
     </View>
   );
 }

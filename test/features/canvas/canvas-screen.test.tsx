@@ -74,7 +74,7 @@ describe('clock', () => {
   test('starts paused with Reduce Motion and says so', async () => {
     jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
     await renderApp();
-    expect(await screen.findByText('Paused because Reduce Motion is on')).toBeOnTheScreen();
+    expect(await screen.findByText('Paused for Reduce Motion')).toBeOnTheScreen();
     expect(await measurePhaseAdvance()).toBe(0);
   });
 });

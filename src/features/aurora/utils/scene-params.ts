@@ -33,7 +33,7 @@ export const DEFAULT_SCENE_PARAMS: SceneParams = {
   bands: 3,
   turbulence: 0.5,
   brightness: 0.6,
-  horizon: 0.45,
+  horizon: 0.62,
   seed: 714,
 };
 

@@ -70,17 +70,20 @@ export function CanvasScreen(): ReactElement {
         </View>
       </GestureDetector>
       <View
-        className="pointer-events-box-none absolute flex-row gap-2"
+        className="pointer-events-box-none absolute gap-3"
         style={{ top: padding.top, left: padding.left, right: padding.right }}
       >
-        <View className="pointer-events-box-none flex-1 flex-row">{palettePicker.button}</View>
-        <IconButton
-          label={isPaused ? 'Play' : 'Pause'}
-          icon={isPaused ? Play : Pause}
-          onPress={() => setIsPausedByUser(!isPaused)}
-        />
-        <SoundToggle />
-        <AmbientButton />
+        <View className="pointer-events-box-none flex-row gap-2">
+          <View className="pointer-events-box-none flex-1 flex-row">{palettePicker.button}</View>
+          <IconButton
+            label={isPaused ? 'Play' : 'Pause'}
+            icon={isPaused ? Play : Pause}
+            onPress={() => setIsPausedByUser(!isPaused)}
+          />
+          <SoundToggle />
+          <AmbientButton />
+        </View>
+        {isPaused && <PausedBadge isDueToReducedMotion={isPausedByUser === null} />}
       </View>
       <View
         className="pointer-events-box-none absolute items-center"
@@ -88,7 +91,6 @@ export function CanvasScreen(): ReactElement {
       >
         <View className="pointer-events-box-none w-full max-w-floating-bar gap-3">
           <LoadFailureNotice />
-          {isPaused && <PausedBadge isDueToReducedMotion={isPausedByUser === null} />}
           {!isHintDismissed && <FirstLaunchHint />}
           <View className="pointer-events-box-none flex-row gap-2">
             <ShuffleButton />

@@ -7,7 +7,7 @@ export function PausedBadge({ isDueToReducedMotion }: { isDueToReducedMotion: bo
   return (
     <FloatingSurface className="self-center">
       <Text role="status" variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="px-3.5 py-2">
-        {isDueToReducedMotion ? 'Paused because Reduce Motion is on' : 'Paused on this frame'}
+        {isDueToReducedMotion ? 'Paused for Reduce Motion' : 'Paused'}
       </Text>
     </FloatingSurface>
   );

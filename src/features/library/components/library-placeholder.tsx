@@ -3,7 +3,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState, IconIllustration, LoadingState, StorageErrorState } from '@/components/ui/empty-state';
+import { EmptyState, LoadingState, StorageErrorState } from '@/components/ui/empty-state';
+import { SkyIllustration } from '@/components/ui/sky-illustration';
 import type { LibraryTab } from '@/constants/routes';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { CollectionState } from '@/services/collection';
@@ -17,7 +18,7 @@ const EMPTY_STATES = {
     description: 'Freeze a frame you like and get matching phone, square and desktop wallpapers.',
   },
   captures: {
-    illustration: <IconIllustration icon={Camera} />,
+    illustration: <SkyIllustration icon={Camera} />,
     title: 'No captures yet.',
     description: 'Tap the camera on the canvas to keep a still of the sky at full resolution.',
   },

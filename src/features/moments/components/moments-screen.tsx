@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 
 import { TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { EmptyState, IconIllustration, LoadingState, StorageErrorState } from '@/components/ui/empty-state';
+import { EmptyState, LoadingState, StorageErrorState } from '@/components/ui/empty-state';
+import { SkyIllustration } from '@/components/ui/sky-illustration';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { useShowOnCanvas } from '@/features/canvas/hooks/use-show-on-canvas';
 import { useWindowLayout } from '@/hooks/use-window-layout';
@@ -41,7 +42,7 @@ export function MomentsScreen(): ReactElement {
       {status === 'error' && <StorageErrorState subject="Moments" onRetry={momentStore.load} />}
       {status === 'ready' && !hasMoments && (
         <EmptyState
-          illustration={<IconIllustration icon={BookmarkPlus} />}
+          illustration={<SkyIllustration icon={BookmarkPlus} />}
           title="Save a Moment from the canvas."
           description="A Moment keeps a sky you like, so you can return to it or play it in a sequence."
           action={{ label: 'Go to the canvas', onPress: () => navigation.navigate('Canvas') }}

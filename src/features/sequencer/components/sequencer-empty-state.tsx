@@ -3,7 +3,8 @@ import Film from 'lucide-react-native/icons/film';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { EmptyState, IconIllustration, LoadingState, StorageErrorState } from '@/components/ui/empty-state';
+import { EmptyState, LoadingState, StorageErrorState } from '@/components/ui/empty-state';
+import { SkyIllustration } from '@/components/ui/sky-illustration';
 import { useMomentStore } from '@/features/moments/stores/moment-store';
 
 import { useSequenceStore } from '../stores/sequence-store';
@@ -20,7 +21,7 @@ export function SequencerEmptyState({ onAddKeyframe }: { onAddKeyframe: () => vo
   if (sequenceStatus === 'error') return <StorageErrorState subject="sequences" onRetry={sequenceStore.load} />;
   if (momentStatus === 'loading' || sequenceStatus === 'loading') return <LoadingState subject="sequences" />;
 
-  const illustration = <IconIllustration icon={Film} />;
+  const illustration = <SkyIllustration icon={Film} />;
   return moments.length === 0 ? (
     <EmptyState
       illustration={illustration}
