@@ -87,6 +87,17 @@ describe('touch', () => {
     expect(haptics.playLightImpact).toHaveBeenCalledTimes(1);
   });
 
+  test('pausing keeps the pulse of the held frame', async () => {
+    await renderApp();
+    await advanceTime(100);
+    const idleTouch = getFrame().touch;
+    await tapCanvas();
+    await advanceTime(100);
+    await pressControl('Pause');
+    await advanceTime(100);
+    expect(getFrame().touch).not.toEqual(idleTouch);
+  });
+
   test('a tap leaves a paused frame unchanged', async () => {
     await renderApp();
     await pressControl('Pause');

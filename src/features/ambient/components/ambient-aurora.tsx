@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { AuroraView } from '@/features/aurora/components/aurora-view';
-import type { AuroraAnimationOptions } from '@/features/aurora/hooks/use-aurora-animation';
-import { useCompositionAnimation } from '@/features/canvas/hooks/use-composition-animation';
+import { useAuroraAnimation, type AuroraAnimationOptions } from '@/features/aurora/hooks/use-aurora-animation';
+import { useCompositionScene } from '@/features/canvas/hooks/use-composition-scene';
 import { useCanvasSettings } from '@/features/canvas/stores/canvas-store';
 import { useSequencePlayer } from '@/features/sequencer/hooks/use-sequence-player';
 import type { PlayableSequence } from '@/features/sequencer/utils/resolve-sequence';
@@ -19,7 +19,9 @@ interface SourceProps {
 }
 
 function CanvasAurora({ size, options }: SourceProps): ReactElement {
-  const { frame } = useCompositionAnimation(useCanvasSettings().composition, options);
+  const { composition } = useCanvasSettings();
+  const { frame, setPhase } = useAuroraAnimation({ ...options, scene: useCompositionScene(composition) });
+  useEffect(() => setPhase(composition.phase), [composition.phase, setPhase]);
   return <AuroraView frame={frame} size={size} />;
 }
 

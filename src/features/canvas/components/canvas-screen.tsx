@@ -1,3 +1,4 @@
+import { useAuroraAnimation } from '@/features/aurora/hooks/use-aurora-animation';
 import { StatusBar } from 'expo-status-bar';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -26,9 +27,9 @@ import { FirstLaunchHint } from './first-launch-hint';
 import { LoadFailureNotice } from './load-failure-notice';
 import { PausedBadge } from './paused-badge';
 import { ShuffleButton } from './shuffle-button';
-import { useCompositionAnimation } from '../hooks/use-composition-animation';
+import { useCompositionScene } from '../hooks/use-composition-scene';
 import { useIdleControls } from '../hooks/use-idle-controls';
-import { usePhasePersistence } from '../hooks/use-phase-persistence';
+import { useStoredPhase } from '../hooks/use-stored-phase';
 import { useCanvasSettings, useCanvasStore } from '../stores/canvas-store';
 import { applyPalette } from '../utils/composition';
 
@@ -49,9 +50,9 @@ export function CanvasScreen(): ReactElement {
   const isRunning = isVisible && !isPaused;
 
   const soundLevel = useSoundLevel(isVisible);
-  const colors = palettePicker.displayedColors;
-  const animation = useCompositionAnimation({ ...composition, colors }, { isRunning, soundLevel });
-  usePhasePersistence(animation, isRunning);
+  const scene = useCompositionScene({ params: composition.params, colors: palettePicker.displayedColors });
+  const animation = useAuroraAnimation({ scene, isRunning, soundLevel });
+  useStoredPhase(animation, isRunning);
 
   const showControls = useIdleControls(isRunning && isHintDismissed && !hasOverlay && !isScreenReaderEnabled);
   const gesture = useAuroraGesture(animation, {

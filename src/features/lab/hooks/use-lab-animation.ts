@@ -1,9 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useCompositionScene } from '@/features/canvas/hooks/use-composition-scene';
+import { useEffect } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useAuroraAnimation, type AuroraAnimation } from '@/features/aurora/hooks/use-aurora-animation';
-import { useSceneTransition } from '@/features/aurora/hooks/use-scene-transition';
-import { createScene, type Scene } from '@/features/aurora/utils/scene';
+import type { Scene } from '@/features/aurora/utils/scene';
 import type { Composition } from '@/features/canvas/utils/composition';
 
 import type { ParameterName } from './use-lab-draft';
@@ -17,7 +17,7 @@ export function useLabAnimation(
   activeParameter: ParameterName | undefined,
   isRunning: boolean,
 ): AuroraAnimation {
-  const blendedScene = useSceneTransition(useMemo(() => createScene(params, colors), [params, colors]));
+  const blendedScene = useCompositionScene({ params, colors });
   const sceneOverride = useSharedValue<Partial<Scene>>({});
   const scene = useDerivedValue(() => ({ ...blendedScene.get(), ...sceneOverride.get() }));
   const animation = useAuroraAnimation({ scene, isRunning });
