@@ -67,3 +67,9 @@ test.each([2, 3, 4, 5, 6])(
     expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(0.3);
   },
 );
+
+test('equally loud sounds separated by digital silence raise the level', () => {
+  const followLevel = createLevelFollower();
+  const levels = Array.from({ length: 40 }, (_, index) => followLevel(index % 10 === 0 ? -13 : -160));
+  expect(Math.max(...levels)).toBeGreaterThan(0.5);
+});

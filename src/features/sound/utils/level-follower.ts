@@ -8,8 +8,10 @@ const CEILING_QUANTILE = 0.95;
 /** Fluctuations of steady noise stay below this margin above the floor and leave the level at 0. */
 const NOISE_MARGIN_DECIBELS = 2;
 const MIN_RANGE_DECIBELS = 10;
-/** Recorders report −120 or −160 dB while they have no input. Such a reading says nothing about the room. */
+/** Recorders report −120 or −160 dB while they start up, and between sounds if the microphone has a noise gate. */
 const NO_INPUT_DECIBELS = -100;
+/** Stands in for the room while a noise gate is closed. Without it, the sounds themselves would set the floor. */
+const GATED_FLOOR_DECIBELS = -60;
 
 const ATTACK_TIME_CONSTANT_MS = 60;
 /** Slow enough that a fast beat keeps the level raised instead of flashing. */
@@ -37,12 +39,16 @@ export function createLevelFollower(): (decibels: number | undefined) => number 
   let recentReadings: number[] = [];
   let level = 0;
 
+  function addReading(decibels: number): void {
+    recentReadings = [...recentReadings, decibels].slice(-WINDOW_MS / READING_INTERVAL_MS);
+  }
+
   return (decibels) => {
-    let targetLevel = 0;
-    if (isValidReading(decibels)) {
-      recentReadings = [...recentReadings, decibels].slice(-WINDOW_MS / READING_INTERVAL_MS);
-      targetLevel = normalizeReading(decibels, recentReadings);
-    }
+    const isGated = decibels !== undefined && decibels <= NO_INPUT_DECIBELS && recentReadings.length > 0;
+    if (isGated) addReading(GATED_FLOOR_DECIBELS);
+    else if (isValidReading(decibels)) addReading(decibels);
+
+    const targetLevel = isValidReading(decibels) ? normalizeReading(decibels, recentReadings) : 0;
     const timeConstantMs = targetLevel > level ? ATTACK_TIME_CONSTANT_MS : RELEASE_TIME_CONSTANT_MS;
     level += (targetLevel - level) * (1 - Math.exp(-READING_INTERVAL_MS / timeConstantMs));
     return level;
