@@ -8,7 +8,7 @@ import { describeNode, findDeclaration, isProjectNode, listDescendants, loadSour
 
 /** The Babel plugin turns the inline callbacks of these functions and gesture methods into worklets. */
 const WORKLET_CALLERS =
-  /^(useAnimated(Style|Props|Reaction)|useDerivedValue|useFrameCallback|scheduleOnUI|with(Timing|Spring)|on(Begin|Start|Update|Change|End|Finalize))$/;
+  /^(useAnimated(Style|Props|Reaction)|useDerivedValue|useFrameCallback|scheduleOnUI|runOnUIAsync|with(Timing|Spring)|on(Begin|Start|Update|Change|End|Finalize))$/;
 const UI_THREAD_PACKAGES =
   /node_modules\/(typescript|@types|react-native-(reanimated|worklets)|@shopify\/react-native-skia)\//;
 

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { runOnUIAsync } from 'react-native-worklets';
 
 import type { AuroraAnimation } from '@/features/aurora/hooks/use-aurora-animation';
 import { logHandledError } from '@/utils/errors';
@@ -12,6 +13,7 @@ import { useCanvasSettings, useCanvasStore } from '../stores/canvas-store';
 export function useStoredPhase({ frame, setPhase }: AuroraAnimation, isRunning: boolean): void {
   const canvasStore = useCanvasStore();
   const storedPhase = useCanvasSettings().composition.phase;
+  const wasRunningRef = useRef(false);
   const ownPhaseRef = useRef<number | null>(null);
 
   useEffect(() => {
@@ -21,12 +23,20 @@ export function useStoredPhase({ frame, setPhase }: AuroraAnimation, isRunning: 
   }, [setPhase, storedPhase]);
 
   useEffect(() => {
-    if (!isRunning) return;
-    return () => {
-      const { phase } = frame.get();
+    const hasStopped = wasRunningRef.current && !isRunning;
+    wasRunningRef.current = isRunning;
+    if (!hasStopped) return;
+
+    async function storePhase(): Promise<void> {
+      // The clock stops on the UI thread, and may draw one more frame first. This read is queued behind the stop.
+      const phase = await runOnUIAsync(() => {
+        'worklet';
+        return frame.get().phase;
+      });
       ownPhaseRef.current = phase;
-      // The user did not ask for this write, so a failure needs no message.
-      canvasStore.updateComposition((composition) => ({ ...composition, phase })).catch(logHandledError);
-    };
+      await canvasStore.updateComposition((composition) => ({ ...composition, phase }));
+    }
+    // The user did not ask for this write, so a failure needs no message.
+    storePhase().catch(logHandledError);
   }, [canvasStore, frame, isRunning]);
 }
