@@ -11,6 +11,12 @@ export function installBrowserShims(): void {
   // Skia's web view tags its canvas as Display P3 despite `colorSpace="srgb"`, which oversaturates the live picture.
   Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', { set: () => undefined });
 
+  // Focusing a field of a sheet that is still off screen would scroll the sheet's container.
+  const { focus } = HTMLInputElement.prototype;
+  HTMLInputElement.prototype.focus = function focusWithoutScrolling() {
+    focus.call(this, { preventScroll: true });
+  };
+
   // Escape acts as Android's back button.
   const backListeners: (() => unknown)[] = [];
   Object.assign(BackHandler, {

@@ -14,6 +14,7 @@ interface ForwardRefComponent {
 function scaleFonts(component: ForwardRefComponent): void {
   const { render } = component;
   component.render = (props, ref) => {
+    if (props.allowFontScaling === false) return render(props, ref);
     const scale = Math.min(props.maxFontSizeMultiplier ?? LARGE_FONT_SCALE, LARGE_FONT_SCALE);
     const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
     const scaledStyle = { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };

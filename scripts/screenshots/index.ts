@@ -13,6 +13,7 @@ import { openPreview, startPreviewServer } from '../support/preview';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
 const TOURS_DIRECTORY = path.join(__dirname, 'tours');
+const HIDE_DEV_BADGE_CSS = '.__expo_fast_refresh { display: none; }';
 const TRANSITION_WAIT_MS = 900;
 const ACTION_TIMEOUT_MS = 120_000;
 
@@ -53,7 +54,10 @@ async function runTour(browser: Browser, tour: Tour, windowName: string): Promis
 
   async function captureState(stateName: string): Promise<void> {
     await page.waitForTimeout(TRANSITION_WAIT_MS);
-    await page.screenshot({ path: path.join(outputDirectory, `${tour.name}-${stateName}.png`) });
+    await page.screenshot({
+      path: path.join(outputDirectory, `${tour.name}-${stateName}.png`),
+      style: HIDE_DEV_BADGE_CSS,
+    });
     problems.push(...(await auditControls(page)).map((problem) => `${stateName}: ${problem}`));
   }
 

@@ -9,7 +9,12 @@ export const TOURS: Tour[] = [
       await captureState('preserved-data');
       await pressControl('OK');
       await pressControl('Save Moment');
-      await page.getByRole('button', { name: 'Rename' }).waitFor();
+      await pressControl('Rename');
+      await captureState('rename');
+      await page.getByRole('textbox', { name: 'Name' }).fill(' ');
+      await captureState('rename-invalid');
+      await pressControl('Close');
+      await pressControl('Discard');
       await pressControl('Library', 'tab');
       await pressControl('About Polarglow');
       await captureState('about');

@@ -53,7 +53,7 @@ export function LoadingState({ subject }: { subject: string }): ReactElement {
   return (
     <View className="grow items-center justify-center gap-3 p-6">
       <ActivityIndicator aria-hidden color={colors.textSecondary} />
-      <Text variant="detail" color="textSecondary">{`Loading your ${subject}…`}</Text>
+      <Text variant="detail" color="textSecondary" className="text-center">{`Loading your ${subject}…`}</Text>
     </View>
   );
 }

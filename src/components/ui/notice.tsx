@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './icon';
+import { MessageWithAction } from './message-with-action';
 import { Text } from './text';
 import { TextButton, type LabeledAction } from './text-button';
 
@@ -26,10 +27,11 @@ export function Notice({ tone, message, icon = TriangleAlert, action }: NoticePr
   return (
     <View className={`min-h-touch-target flex-row items-center gap-3 rounded-field px-3.5 ${backgroundClass}`}>
       <Icon icon={icon} color={accentColor} />
-      <Text role={role} variant="caption" className="flex-1 py-2">
-        {message}
-      </Text>
-      {action && <TextButton {...action} color={accentColor} />}
+      <MessageWithAction action={action && <TextButton {...action} color={accentColor} />}>
+        <Text role={role} variant="caption" className="shrink py-2">
+          {message}
+        </Text>
+      </MessageWithAction>
     </View>
   );
 }

@@ -3,6 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
 import { Icon } from './icon';
 
 /** Rendered by `npm run render:assets`. */
@@ -26,8 +28,13 @@ export function SkyImage({ skyName }: { skyName: keyof typeof SKY_SOURCES }): Re
 
 /** Three fanned skies under the icon of what is still empty. */
 export function SkyIllustration({ icon }: { icon: LucideIcon }): ReactElement {
+  // The narrowest phones are also the lowest, and have to leave room for the action.
+  const { isNarrow } = useWindowLayout();
   return (
-    <View className="h-40 w-48 items-center">
+    <View
+      className={`h-40 w-48 items-center ${isNarrow ? '-my-6' : ''}`}
+      style={{ transform: [{ scale: isNarrow ? 0.7 : 1 }] }}
+    >
       {CARDS.map(({ skyName, transform }) => (
         <View
           key={skyName}

@@ -1,12 +1,12 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 
 import { colors, sizes } from '@/constants/design-tokens';
 import { createAdjustableProps } from '@/utils/accessibility';
 import { clampNumber } from '@/utils/clamp-number';
 
-import { COMPACT_FONT_SCALE, Text } from './text';
+import { Text, useIsTextLarge } from './text';
 
 /** The number of screen reader swipes from `min` to `max`, unless `step` is coarser. */
 const ACCESSIBILITY_STEP_COUNT = 20;
@@ -41,7 +41,7 @@ export function SliderRow({
   disabledReason,
 }: SliderRowProps): ReactElement {
   const isDisabled = disabledReason !== undefined;
-  const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
 
   /** Android reports single-precision values, which can lie just outside the range. */
   function reportValue(rawValue: number): void {

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, useWindowDimensions, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography, type ColorToken, type TypographyToken } from '@/constants/design-tokens';
 
 export const MAX_FONT_SCALE = 2;
 /** For text that is already large, or that sits in a control of fixed size. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TypographyToken;

@@ -10,6 +10,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getUserMessage, logHandledError } from '@/utils/errors';
 
 import { Icon } from './icon';
+import { MessageWithAction } from './message-with-action';
 import { Text } from './text';
 import { TextButton, type LabeledAction } from './text-button';
 
@@ -52,6 +53,16 @@ function ToastContent({
 }: ToastConfigParams<{ action?: LabeledAction }>): ReactElement | null {
   if (!message) return null;
   const isError = type === 'error';
+  const actionButton = action && (
+    <TextButton
+      label={action.label}
+      color={isError ? 'warning' : 'success'}
+      onPress={() => {
+        hide();
+        action.onPress();
+      }}
+    />
+  );
 
   // The library keeps a dismissed toast mounted off screen.
   return (
@@ -60,19 +71,11 @@ function ToastContent({
       className="mx-5 min-h-touch-target max-w-floating-bar flex-row items-center gap-2.5 rounded-sheet border border-outline bg-surface-raised px-4"
     >
       <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'danger' : 'success'} />
-      <Text role={isError ? 'alert' : 'status'} variant="label" className="shrink py-2.5">
-        {message}
-      </Text>
-      {action && (
-        <TextButton
-          label={action.label}
-          color={isError ? 'warning' : 'success'}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
+      <MessageWithAction action={actionButton}>
+        <Text role={isError ? 'alert' : 'status'} variant="label" className="shrink py-2.5">
+          {message}
+        </Text>
+      </MessageWithAction>
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useAuroraAnimation } from '@/features/aurora/hooks/use-aurora-animation';
 import { StatusBar } from 'expo-status-bar';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -11,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useHasOverlay } from '@/components/ui/overlay';
 import { AmbientButton } from '@/features/ambient/components/ambient-button';
 import { AuroraView } from '@/features/aurora/components/aurora-view';
+import { useAuroraAnimation } from '@/features/aurora/hooks/use-aurora-animation';
 import { useAuroraGesture } from '@/features/aurora/hooks/use-aurora-gesture';
 import { CaptureButton } from '@/features/captures/components/capture-button';
 import { FrameKitsButton } from '@/features/kits/components/frame-kits-button';

@@ -38,7 +38,7 @@ export function FirstLaunchHint(): ReactElement {
           </Text>
           <TextButton label="Got it" color="success" onPress={dismissAction.run} />
         </View>
-        <View className="mt-2 flex-row justify-between">
+        <View className="mt-2 flex-row flex-wrap justify-between gap-1">
           {BUTTON_LEGEND.map(([icon, label]) => (
             <View key={label} className="shrink items-center gap-1">
               <Icon icon={icon} size="small" />

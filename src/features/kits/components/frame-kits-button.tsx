@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import type { FrameState } from '@/features/aurora/utils/frame-state';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useNativePixelSize } from '@/hooks/use-native-pixel-size';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 import { waitForForeground } from '@/utils/wait-for-foreground';
 import { yieldToEventLoop } from '@/utils/yield-to-event-loop';
 
 import { useEditSession } from './edit-session-provider';
 import { createEditSession } from '../services/edit-session';
 
-/** In a narrower window, the canvas's round buttons leave room for the label only. */
+/** In points at a font scale of 1. In a narrower window, the canvas's round buttons leave room for the label only. */
 const MIN_WINDOW_WIDTH_FOR_ICON = 375;
 
 /** Freezes the frame that is on screen at the press and opens Frame Kits with it. */
@@ -21,7 +21,8 @@ export function FrameKitsButton({ getFrame }: { getFrame: () => FrameState }): R
   const navigation = useNavigation();
   const { setSession } = useEditSession();
   const pixelSize = useNativePixelSize();
-  const isIconVisible = useWindowLayout().width >= MIN_WINDOW_WIDTH_FOR_ICON;
+  const { width, fontScale } = useWindowDimensions();
+  const isIconVisible = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON;
 
   const openAction = useAsyncAction(async () => {
     const frame = getFrame();
