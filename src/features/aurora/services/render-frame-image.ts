@@ -1,5 +1,14 @@
-import { AlphaType, ClipOp, ColorType, Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  BlendMode,
+  ClipOp,
+  ColorType,
+  Skia,
+  type SkImage,
+  type SkSurface,
+} from '@shopify/react-native-skia';
 
+import { drawRasterImage } from '@/services/raster-image';
 import type { Size } from '@/utils/geometry';
 
 import { getAuroraEffects } from './aurora-effects';
@@ -70,24 +79,24 @@ export function renderFrameImage(frame: FrameState, outputSize: Size, region?: F
     throw new RangeError(`outputSize must consist of positive integers, but is ${width} × ${height}.`);
   }
   const projection = createProjection(outputSize, region);
-  const output = Skia.Surface.Make(width, height);
-  if (!output) {
-    throw new Error(`Could not create a surface of outputSize ${width} × ${height}.`);
-  }
+  const copyPaint = Skia.Paint();
+  // Tiles are opaque, so they are copied instead of blended.
+  copyPaint.setBlendMode(BlendMode.Src);
   try {
-    for (let y = 0; y < height; y += TILE_SIZE) {
-      for (let x = 0; x < width; x += TILE_SIZE) {
-        const tile = { x, y, width: Math.min(TILE_SIZE, width - x), height: Math.min(TILE_SIZE, height - y) };
-        const tileImage = renderTile(frame, tile, projection);
-        output.getCanvas().drawImage(tileImage, x, y);
-        tileImage.dispose();
+    return drawRasterImage(outputSize, (canvas) => {
+      for (let y = 0; y < height; y += TILE_SIZE) {
+        for (let x = 0; x < width; x += TILE_SIZE) {
+          const tile = { x, y, width: Math.min(TILE_SIZE, width - x), height: Math.min(TILE_SIZE, height - y) };
+          const tileImage = renderTile(frame, tile, projection);
+          canvas.drawImage(tileImage, x, y, copyPaint);
+          tileImage.dispose();
+        }
       }
-    }
-    return output.makeImageSnapshot();
+    });
   } catch (error) {
     releaseTileSurface();
     throw error;
   } finally {
-    output.dispose();
+    copyPaint.dispose();
   }
 }

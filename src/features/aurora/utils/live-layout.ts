@@ -3,7 +3,7 @@ import type { Size } from '@/utils/geometry';
 import { createProjection, type Projection } from './geometry';
 
 /** The light layer has about this many pixels on any display. A smaller view is drawn at its own resolution. */
-export const LIGHT_PIXEL_BUDGET = 420_000;
+export const LIGHT_PIXEL_BUDGET = 360_000;
 
 export interface LayerLayout {
   /** Size of the layer's canvas in points. */
