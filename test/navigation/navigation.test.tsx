@@ -91,3 +91,19 @@ describe('a rotation keeps the typed text', () => {
     expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('42');
   });
 });
+
+test('a render error shows the recovery screen, which restarts without changing stored data', async () => {
+  const adapters = await renderAppWithMoments();
+  await pressControl('Pause');
+  await advanceTime(100);
+  const storedValues = new Map(adapters.storage.values);
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(adapters.files, 'getUri').mockImplementation(() => {
+    throw new Error('Injected render error.');
+  });
+  await pressControl('Moments', 'tab');
+  await pressControl('Back to the canvas');
+  consoleError.mockRestore();
+  expect(getTab('Canvas')).toBeSelected();
+  expect(adapters.storage.values).toEqual(storedValues);
+});
