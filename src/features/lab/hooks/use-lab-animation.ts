@@ -1,9 +1,9 @@
-import { useCompositionScene } from '@/features/canvas/hooks/use-composition-scene';
 import { useEffect } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useAuroraAnimation, type AuroraAnimation } from '@/features/aurora/hooks/use-aurora-animation';
 import type { Scene } from '@/features/aurora/utils/scene';
+import { useCompositionScene } from '@/features/canvas/hooks/use-composition-scene';
 import type { Composition } from '@/features/canvas/utils/composition';
 
 import type { ParameterName } from './use-lab-draft';
