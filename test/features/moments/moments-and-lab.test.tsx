@@ -160,6 +160,7 @@ describe('Composition Lab', () => {
     await pressControl(/^Dusk/, 'radio');
     await pressControl('Close');
     await pressControl('Save as Moment');
+    await advanceTime(TRANSITION_MS);
     expect(getStoredRecords(adapters, 'moments')[0].params).toMatchObject({ brightness: 0.2, paletteId: 'dusk' });
     expect(getStoredRecords(adapters, 'canvas')[0].composition.params).toEqual(DEFAULT_COMPOSITION.params);
   });
