@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import {
@@ -29,8 +29,7 @@ export interface LabDraft extends Omit<DraftState, 'base'> {
 }
 
 /** Replaces the draft's scene parameters if the canvas's changed since `draft.base`, and likewise its palette. */
-function rebaseDraft(draft: DraftState | null, base: Composition): DraftState {
-  if (!draft) return { base, composition: base };
+function rebaseDraft(draft: DraftState, base: Composition): DraftState {
   const hasSameScene = shallow(sceneParamsSchema.parse(draft.base.params), sceneParamsSchema.parse(base.params));
   const sceneSource = hasSameScene ? draft.composition : base;
   const paletteSource = draft.base.colors === base.colors ? draft.composition : base;
@@ -48,14 +47,14 @@ export function useLabDraft(): LabDraft {
   const [state, setState] = useState<DraftState | null>(null);
   // Rebasing at each change, not only at an edit, lets an applied draft follow a canvas that returns to an earlier value.
   if (state && state.base !== base) setState(rebaseDraft(state, base));
-  const { composition, activeParameter } = useMemo(() => rebaseDraft(state, base), [state, base]);
+  const uneditedDraft: DraftState = { base, composition: base };
+  const { composition, activeParameter } = state ?? uneditedDraft;
 
   function updateDraft(change: (current: Composition) => Composition, parameterName?: ParameterName): void {
-    setState((previous) => ({
-      base,
-      composition: change(rebaseDraft(previous, base).composition),
-      activeParameter: parameterName,
-    }));
+    setState((previous) => {
+      const draft = previous ?? uneditedDraft;
+      return { ...draft, composition: change(draft.composition), activeParameter: parameterName };
+    });
   }
 
   return {
