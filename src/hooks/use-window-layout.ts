@@ -13,8 +13,8 @@ export interface WindowLayout {
   isNarrow: boolean;
   /** The window is too low to stack a picture above its controls, as on a rotated phone. */
   isShort: boolean;
-  /** Controls sit in a panel beside the content instead of below it. */
-  hasSidePanel: boolean;
+  /** A tablet in either orientation, or a rotated phone. */
+  isWide: boolean;
   /** Distances from the window edges to the content: safe-area insets and the page margin. */
   padding: { top: number; right: number; bottom: number; left: number };
   /** Distance from the bottom of the window to content that must stay clear of the tab bar. */
@@ -47,7 +47,7 @@ export function useWindowLayout(): WindowLayout {
     isTablet,
     isNarrow,
     isShort,
-    hasSidePanel: isTablet || isShort,
+    isWide: isTablet || isShort,
     padding,
     tabBarInset,
   };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
-/** Places `children` beside a fixed-width `panel`, for windows with `hasSidePanel`. */
+/** Places `children` beside a fixed-width `panel`, for landscape windows. */
 export function SidePanelLayout({ panel, children }: PropsWithChildren<{ panel: ReactNode }>): ReactElement {
   const { isTablet } = useWindowLayout();
   return (

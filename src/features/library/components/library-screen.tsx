@@ -22,7 +22,7 @@ const formatSegmentCount = (count: number): string | undefined => (count > 0 ? S
 
 export function LibraryScreen({ route, navigation }: BottomTabScreenProps<RouteParams, 'Library'>): ReactElement {
   const tab = route.params?.tab ?? 'kits';
-  const { hasSidePanel: isWide } = useWindowLayout();
+  const { isWide } = useWindowLayout();
   const areKitsLoaded = useStore(useKitStore().state, (state) => state.status === 'ready');
   const kitCount = useStoredKits().length;
   const captureCount = useStore(useCaptureStore().state, (state) => state.records.length);

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
+import { Text, useIsTextLarge } from '@/components/ui/text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { PaletteSwatch } from './palette-swatch';
@@ -16,8 +16,8 @@ interface BuiltinPaletteGridProps {
 }
 
 export function BuiltinPaletteGrid({ selectedId, onSelect }: BuiltinPaletteGridProps): ReactElement {
-  const { hasSidePanel: isWide } = useWindowLayout();
-  const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const { isWide } = useWindowLayout();
+  const isTextLarge = useIsTextLarge();
   const columnCount = (isWide ? 4 : 3) - (isTextLarge ? 1 : 0);
 
   return (

@@ -23,7 +23,7 @@ export const ColorPickerPanel = memo(function ColorPickerPanel({
 }: ColorPickerPanelProps): ReactElement {
   const pickerRef = useRef<ColorPickerRef>(null);
   const [initialColor] = useState(target.color);
-  const { hasSidePanel } = useWindowLayout();
+  const { isWide } = useWindowLayout();
 
   useEffect(() => pickerRef.current?.setColor(target.color), [target]);
 
@@ -40,7 +40,7 @@ export const ColorPickerPanel = memo(function ColorPickerPanel({
     >
       <Panel1
         accessibilityLabel="Saturation and brightness"
-        style={{ height: hasSidePanel ? TALL_PANEL_HEIGHT : PANEL_HEIGHT, borderRadius: radii.field }}
+        style={{ height: isWide ? TALL_PANEL_HEIGHT : PANEL_HEIGHT, borderRadius: radii.field }}
       />
       <HueSlider accessibilityLabel="Hue" style={{ borderRadius: radii.field }} />
     </ColorPicker>
